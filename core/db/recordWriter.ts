@@ -1,0 +1,120 @@
+import { inChunks } from "../lists";
+import { TABLE_NAMES } from "../records/tables";
+import type { Records, RowChange, TableName, Tombstone, Version } from "../records/types";
+import { dropGroupFromSearchIndex, updateSearchIndex } from "../search/indexer";
+import { anyTable, liveRecords, recordToRow, ROWS_PER_STATEMENT } from "./records";
+import type { Db } from "./schema";
+
+/** The only way into the record tables, so that the search index never misses a write. */
+export class RecordWriter {
+  /** Tables whose rows this transaction has changed. */
+  readonly touched = new Set<TableName>();
+  private readonly tx: Db;
+  private unindexed: RowChange[] = [];
+
+  constructor(tx: Db) {
+    this.tx = tx;
+  }
+
+  /** Stores these versions of distinct records as they are, whatever was there. */
+  async put<Table extends TableName>(
+    table: Table,
+    versions: readonly Version<Table>[],
+  ): Promise<void> {
+    for (const chunk of inChunks<Version>(versions, ROWS_PER_STATEMENT)) {
+      const live = chunk.filter((version) => !version.deleted);
+      const tombstones = chunk.filter((version) => version.deleted);
+      if (live.length > 0) await this.upsert(table, live);
+      if (tombstones.length > 0) await this.bury(table, tombstones);
+    }
+  }
+
+  /** Removes records without leaving tombstones, as if they had never been written. */
+  async forget(table: TableName, ids: readonly string[]): Promise<void> {
+    await this.deleteRows(table, ids);
+    await this.deleteTombstones(table, ids);
+  }
+
+  /** Removes every trace of a group. */
+  async forgetGroup(groupId: string): Promise<void> {
+    await this.flush();
+    await dropGroupFromSearchIndex(this.tx, groupId);
+    for (const table of TABLE_NAMES.filter((name) => name !== "users")) {
+      const field = table === "groups" ? "id" : "groupId";
+      await anyTable(this.tx).deleteFrom(table).where(field, "=", groupId).execute();
+      this.touched.add(table);
+    }
+    await this.tx.deleteFrom("tombstones").where("groupId", "=", groupId).execute();
+  }
+
+  /** Brings the search index up to date. Call it before the transaction commits. */
+  async flush(): Promise<void> {
+    const rows = this.unindexed;
+    this.unindexed = [];
+    if (rows.length > 0) await updateSearchIndex(this.tx, rows);
+  }
+
+  private note(table: TableName, before: Version | null, after: Version | null): void {
+    this.touched.add(table);
+    this.unindexed.push({ table, before, after } as RowChange);
+  }
+
+  private async upsert(table: TableName, records: Records[TableName][]): Promise<void> {
+    const ids = records.map((record) => record.id);
+    const stored = await liveRecords(this.tx, table, "id", ids);
+    const before = new Map(stored.map((record) => [record.id, record]));
+    const rows = records.map((record) => recordToRow(table, record));
+    const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== "id");
+    await anyTable(this.tx)
+      .insertInto(table)
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict
+          .column("id")
+          .doUpdateSet((eb) =>
+            Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)])),
+          ),
+      )
+      .execute();
+    // A device brings a record back when the server refuses its delete.
+    if (stored.length < records.length) await this.deleteTombstones(table, ids);
+    for (const record of records) this.note(table, before.get(record.id) ?? null, record);
+  }
+
+  private async bury(table: TableName, tombstones: Tombstone[]): Promise<void> {
+    await this.deleteRows(
+      table,
+      tombstones.map((tombstone) => tombstone.id),
+    );
+    const rows = tombstones.map((tombstone) => ({
+      tableName: table,
+      id: tombstone.id,
+      groupId: tombstone.groupId ?? tombstone.id,
+      json: JSON.stringify(tombstone),
+    }));
+    await this.tx
+      .insertInto("tombstones")
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict
+          .columns(["tableName", "id"])
+          .doUpdateSet((eb) => ({ json: eb.ref("excluded.json") })),
+      )
+      .execute();
+  }
+
+  private async deleteRows(table: TableName, ids: readonly string[]): Promise<void> {
+    const stored = await liveRecords(this.tx, table, "id", ids);
+    if (stored.length === 0) return;
+    await anyTable(this.tx).deleteFrom(table).where("id", "in", ids).execute();
+    for (const record of stored) this.note(table, record, null);
+  }
+
+  private async deleteTombstones(table: TableName, ids: readonly string[]): Promise<void> {
+    await this.tx
+      .deleteFrom("tombstones")
+      .where("tableName", "=", table)
+      .where("id", "in", ids)
+      .execute();
+  }
+}

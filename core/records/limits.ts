@@ -1,0 +1,22 @@
+/** Lengths are in Unicode code points. */
+export const LIMITS = {
+  personName: 60,
+  groupName: 60,
+  collectionName: 60,
+  collectionLevels: 5,
+  title: 200,
+  note: 10_000,
+  url: 8192,
+  brand: 100,
+  tag: 60,
+  tagsPerFind: 50,
+  placeName: 200,
+  contactJson: 20_000,
+  fileName: 255,
+  fileBytes: 100 * 1024 * 1024,
+  thumbnail: 40_000,
+  message: 10_000,
+  priceMinor: 10 ** 15,
+  groupsPerPerson: 500,
+  changesPerPush: 1000,
+} as const;
