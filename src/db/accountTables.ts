@@ -1,0 +1,46 @@
+import type { Db } from "@finds/core/db/schema";
+import type { Kysely } from "kysely";
+
+export const PLATFORMS = ["ios", "android", "web", "extension"] as const;
+export type Platform = (typeof PLATFORMS)[number];
+
+/** Something a person has proved to be theirs: an address, a number or a provider's user id. */
+export interface Identity {
+  kind: "email" | "phone" | "apple" | "google";
+  subject: string;
+}
+
+export interface DeviceRow {
+  id: string;
+  userId: string;
+  platform: Platform;
+  createdAt: number;
+  lastSyncAt: number | null;
+}
+
+/** None of these is ever synced to a device. */
+interface AccountTables {
+  identities: Identity & { userId: string };
+  signInCodes: Identity & {
+    codeHash: string;
+    linkHash: string;
+    attempts: number;
+    expiresAt: number;
+  };
+  devices: DeviceRow;
+  sessions: {
+    sessionHash: string;
+    refreshHash: string;
+    deviceId: string;
+    userId: string;
+    /** How many refreshes lie between the sign-in and this pair of tokens. */
+    generation: number;
+    expiresAt: number;
+    refreshExpiresAt: number;
+  };
+  secrets: { name: "accounts"; value: string };
+}
+
+export function accountTables(db: Db): Kysely<AccountTables> {
+  return db as unknown as Kysely<AccountTables>;
+}

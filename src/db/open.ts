@@ -1,0 +1,45 @@
+import { Database } from "bun:sqlite";
+import { mkdirSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { migrate, sharedMigrations } from "@finds/core/db/migrate";
+import type { Migrations } from "@finds/core/db/migrate";
+import type { Db, SharedTables } from "@finds/core/db/schema";
+import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
+import { sql } from "kysely";
+import { createAccountTables } from "./migrations/002-accounts";
+
+export const IN_MEMORY = ":memory:";
+
+const serverMigrations: Migrations = {
+  ...sharedMigrations,
+  "server/002-accounts": createAccountTables,
+};
+
+const PRAGMAS = [
+  // A backup may be reading from another process.
+  "busy_timeout = 5000",
+  "journal_mode = wal",
+  // Devices drop what the server acknowledges, so a commit has to outlive a power cut.
+  "synchronous = full",
+  "journal_size_limit = 67108864",
+  "cache_size = -65536",
+  "temp_store = memory",
+];
+
+export function databasePath(dataDir: string): string {
+  return join(dataDir, "finds.sqlite");
+}
+
+/** Creates the database if it is missing, and brings it up to date. */
+export async function openDatabase(path: string): Promise<Db> {
+  if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  const db = openSqlite<SharedTables>(synchronousConnection(new Database(path)));
+  try {
+    for (const pragma of PRAGMAS) await sql.raw(`pragma ${pragma}`).execute(db);
+    await migrate(db, serverMigrations);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}

@@ -1,0 +1,98 @@
+import { isIP } from "node:net";
+import { cleanEnv, EnvError, makeValidator, str } from "envalid";
+
+const wholeNumber = (max: number) =>
+  makeValidator<number>((input) => {
+    if (/^\d+$/.test(input.trim()) && Number(input) <= max) return Number(input);
+    throw new EnvError(`must be a whole number from 0 to ${max}`);
+  });
+
+/** The message leaves the value out, since such addresses often hold a password. */
+const addressWith = (...schemes: string[]) =>
+  makeValidator<string>((input) => {
+    const url = URL.parse(input.trim());
+    if (url?.host && schemes.includes(url.protocol.slice(0, -1))) return input.trim();
+    throw new EnvError(`must start with ${schemes.map((scheme) => `${scheme}://`).join(" or ")}`);
+  });
+
+const origin = makeValidator<string>((input) => {
+  const url = URL.parse(input.trim());
+  if (url && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`) return url.origin;
+  throw new EnvError("must be an address without a path, such as https://finds.example.org");
+});
+
+const commaSeparated = (input: string): string[] =>
+  input
+    .split(",")
+    .map((item) => item.trim())
+    .filter(Boolean);
+
+const list = makeValidator<string[]>(commaSeparated);
+
+const networks = makeValidator<string[]>((input) =>
+  commaSeparated(input).map((network) => {
+    const [, address = "", bits = "0"] = /^([^/]+)(?:\/(\d+))?$/.exec(network) ?? [];
+    if (isIP(address) && Number(bits) <= (isIP(address) === 4 ? 32 : 128)) return network;
+    throw new EnvError(`"${network}" must be an IP address or a range such as 10.0.0.0/8`);
+  }),
+);
+
+export const SETTINGS = {
+  HOST: str({ default: "127.0.0.1", desc: "Address to listen on; 0.0.0.0 for every network" }),
+  PORT: wholeNumber(65_535)({ default: 8080, desc: "Port to listen on; 0 picks a free one" }),
+  PUBLIC_URL: origin({
+    default: undefined,
+    desc: "Address that people open, used in mail and invites; made from HOST and PORT if unset",
+  }),
+  DATA_DIR: str({ default: "./data", desc: "Folder for the database and uploaded files" }),
+  SMTP_URL: addressWith(
+    "smtp",
+    "smtps",
+  )({
+    default: undefined,
+    desc: "Mail server, as smtps://user:password@host:465; without it codes are printed",
+  }),
+  MAIL_FROM: str({ default: undefined, desc: "Sender of sign-in mail; finds@ the public host" }),
+  SMS_WEBHOOK_URL: addressWith(
+    "http",
+    "https",
+  )({
+    default: undefined,
+    desc: "Gets POST {to, text} for each text message; without it codes are printed",
+  }),
+  APPLE_CLIENT_IDS: list({
+    default: [],
+    desc: "Turns on Apple sign-in: the iOS bundle id, then a Services ID for the web if any",
+  }),
+  GOOGLE_WEB_CLIENT_ID: str({ default: undefined, desc: "Turns on Google sign-in in browsers" }),
+  GOOGLE_IOS_CLIENT_ID: str({ default: undefined, desc: "Turns on Google sign-in on iOS" }),
+  GOOGLE_ANDROID_CLIENT_ID: str({ default: undefined, desc: "Turns on Google sign-in on Android" }),
+  TRUSTED_PROXIES: networks({
+    default: [],
+    desc: "Addresses or ranges of the reverse proxies whose X-Forwarded-For is believed",
+  }),
+  META_ALLOW_HOSTS: list({
+    default: [],
+    desc: "host:port pairs that link previews may fetch although they are private",
+  }),
+  LOG_LEVEL: str({
+    default: "info",
+    choices: ["debug", "info", "warn", "error", "silent"],
+    desc: "info logs one line per request, warn only trouble",
+  }),
+};
+
+export type Settings = ReturnType<typeof cleanEnv<typeof SETTINGS>>;
+
+/** Throws one error that names every setting at fault. */
+export function readSettings(
+  environment: Record<string, string | undefined> = process.env,
+): Settings {
+  const settings = cleanEnv(environment, SETTINGS, {
+    reporter({ errors }) {
+      const faults = Object.entries(errors).map(([name, error]) => `${name}: ${error.message}`);
+      if (faults.length > 0) throw new EnvError(faults.join("\n"));
+    },
+  });
+  return { ...settings };
+}
