@@ -1,9 +1,16 @@
 import { inChunks } from "../lists";
-import { TABLE_NAMES } from "../records/tables";
+import { fieldOf, TABLE_NAMES } from "../records/tables";
 import type { Records, RowChange, TableName, Tombstone, Version } from "../records/types";
 import { dropGroupFromSearchIndex, updateSearchIndex } from "../search/indexer";
 import { anyTable, liveRecords, recordToRow, ROWS_PER_STATEMENT } from "./records";
 import type { Db } from "./schema";
+
+function isSame(record: Version, stored: Version | undefined): boolean {
+  if (record.updatedAt !== stored?.updatedAt) return false;
+  return Object.entries(record).every(
+    ([field, value]) => JSON.stringify(value) === JSON.stringify(fieldOf(stored, field)),
+  );
+}
 
 /** The only way into the record tables, so that the search index never misses a write. */
 export class RecordWriter {
@@ -59,10 +66,13 @@ export class RecordWriter {
     this.unindexed.push({ table, before, after } as RowChange);
   }
 
-  private async upsert(table: TableName, records: Records[TableName][]): Promise<void> {
-    const ids = records.map((record) => record.id);
+  private async upsert(table: TableName, versions: Records[TableName][]): Promise<void> {
+    const ids = versions.map((record) => record.id);
     const stored = await liveRecords(this.tx, table, "id", ids);
     const before = new Map(stored.map((record) => [record.id, record]));
+    // A device gets each of its writes back twice, acknowledged and pulled.
+    const records = versions.filter((record) => !isSame(record, before.get(record.id)));
+    if (records.length === 0) return;
     const rows = records.map((record) => recordToRow(table, record));
     const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== "id");
     await anyTable(this.tx)
@@ -77,7 +87,7 @@ export class RecordWriter {
       )
       .execute();
     // A device brings a record back when the server refuses its delete.
-    if (stored.length < records.length) await this.deleteTombstones(table, ids);
+    if (stored.length < versions.length) await this.deleteTombstones(table, ids);
     for (const record of records) this.note(table, before.get(record.id) ?? null, record);
   }
 

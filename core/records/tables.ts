@@ -19,7 +19,7 @@ interface TableTraits {
 }
 
 export const TABLES: Record<TableName, TableTraits> = {
-  users: { noun: "profile", author: "id", fixed: ["createdAt"] },
+  users: { noun: "profile", author: "id" },
   groups: { noun: "group", author: "ownerId", fixed: ["createdAt"] },
   memberships: { noun: "membership", author: "userId", fixed: ["role", "joinedAt"] },
   collections: { noun: "collection" },
@@ -56,14 +56,19 @@ export function identityFields(table: TableName): string[] {
   return [...group, ...(author ? [author] : []), ...Object.keys(parents)];
 }
 
+/** A deleted collection keeps its parent, where collections made under it offline then go. */
+function tombstoneFields(table: TableName): string[] {
+  return [...identityFields(table), ...(table === "collections" ? ["parentId"] : [])];
+}
+
 export function tombstoneOf(table: TableName, record: Version, updatedAt: number): Tombstone {
-  const ids = identityFields(table).map((field) => [field, fieldOf(record, field) ?? null]);
+  const ids = tombstoneFields(table).map((field) => [field, fieldOf(record, field) ?? null]);
   return { ...Object.fromEntries(ids), id: record.id, updatedAt, deleted: true };
 }
 
 /** A delete needs no content, so that a tombstone can be sent again as it is. */
 function deletionSchema(table: TableName): z.ZodType<Tombstone> {
-  const ids = identityFields(table).map((field) => [
+  const ids = tombstoneFields(table).map((field) => [
     field,
     field === "groupId" ? id : id.nullish(),
   ]);

@@ -1,0 +1,119 @@
+import type { PushResult } from "../api/shapes";
+import { storedVersion } from "../db/records";
+import type { Draft } from "../device/draft";
+import { addNotice } from "../device/notices";
+import { changeOf, unsentStates } from "../device/outbox";
+import { purgeGroup } from "../device/purge";
+import type { OutboxRow } from "../device/schema";
+import { groupBy } from "../lists";
+import { fieldOf, TABLES } from "../records/tables";
+import type { Change, TableName, Version } from "../records/types";
+
+type Rejection = Extract<PushResult, { status: "rejected" }>;
+
+const WRITTEN_FIELDS = ["displayName", "name", "title", "url", "note", "description", "text"];
+
+async function holdsParents({ tx }: Draft, { table, record }: Change): Promise<boolean> {
+  const parents = table === "collections" ? { parentId: table } : (TABLES[table].parents ?? {});
+  for (const [field, parentTable] of Object.entries(parents)) {
+    const id = fieldOf(record, field);
+    if (typeof id === "string" && !(await storedVersion(tx, parentTable, id))) return false;
+  }
+  return true;
+}
+
+/**
+ * Whether the server lacks something that this device has seen there, as after a restore. Then
+ * nothing is undone: another member may bring it back, or the pull may say that access has ended.
+ */
+async function shouldWait(
+  draft: Draft,
+  change: Change,
+  { error, record }: Rejection,
+): Promise<boolean> {
+  if (error.code === "missing_reference") return holdsParents(draft, change);
+  return error.code === "not_a_member" || (error.code === "forbidden" && record === null);
+}
+
+function explainRefusal(draft: Draft, row: OutboxRow, { error }: Rejection): Promise<void> {
+  const { table, record } = changeOf(row);
+  const written = WRITTEN_FIELDS.map((field) => fieldOf(record, field)).filter(Boolean);
+  return addNotice(draft, {
+    groupId: row.groupId,
+    message: `Your change to a ${TABLES[table].noun} wasn't saved. ${error.message}`,
+    lostText: written.join("\n") || null,
+  });
+}
+
+/** Takes the server's versions, except of records that were edited again meanwhile. */
+export async function takeServerVersions(
+  draft: Draft,
+  table: TableName,
+  versions: readonly Version[],
+): Promise<void> {
+  const ids = versions.map((version) => version.id);
+  const unsent = await unsentStates(draft.tx, table, ids);
+  const taken = versions.filter((version) => version.deleted || !unsent.has(version.id));
+  await draft.writer.put(table, taken);
+}
+
+/** Clears exactly the versions that were sent, and goes back on the refused ones. */
+export async function acknowledge(
+  draft: Draft,
+  sent: readonly OutboxRow[],
+  results: readonly PushResult[],
+): Promise<void> {
+  const { tx } = draft;
+  const positions = sent.map((row) => row.position);
+  // A row is gone if its group was deleted while the push was under way.
+  const rows = await tx
+    .selectFrom("outbox")
+    .select("position")
+    .where("position", "in", positions)
+    .execute();
+  const stillQueued = new Set(rows.map((row) => row.position));
+  const waiting: number[] = [];
+  const answered = new Map<string, { row: OutboxRow; record: Version | null }>();
+
+  for (const [index, row] of sent.entries()) {
+    const result = results[index];
+    if (!result || !stillQueued.has(row.position)) continue;
+    if (result.status === "rejected") {
+      if (await shouldWait(draft, changeOf(row), result)) {
+        waiting.push(row.position);
+        continue;
+      }
+      await explainRefusal(draft, row, result);
+    }
+    answered.set(`${row.tableName} ${row.recordId}`, { row, record: result.record });
+  }
+
+  await tx
+    .updateTable("outbox")
+    .set({ state: "parked" })
+    .where("position", "in", waiting)
+    .execute();
+  await tx
+    .deleteFrom("outbox")
+    .where("position", "in", positions)
+    .where("state", "!=", "parked")
+    .execute();
+  draft.topics.add("outbox");
+
+  for (const [table, answers] of groupBy(answered.values(), ({ row }) => row.tableName)) {
+    await takeServerVersions(
+      draft,
+      table,
+      answers.flatMap(({ record }) => record ?? []),
+    );
+    const unknown = answers.filter(({ record }) => !record).map(({ row }) => row.recordId);
+    const unsent = await unsentStates(tx, table, unknown);
+    await draft.writer.forget(
+      table,
+      unknown.filter((id) => !unsent.has(id)),
+    );
+  }
+  for (const { row, record } of answered.values()) {
+    if (row.tableName === "groups" && !record) await purgeGroup(draft, row.recordId);
+  }
+}

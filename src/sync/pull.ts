@@ -1,0 +1,126 @@
+import type { PullReply } from "@finds/core/api/shapes";
+import { storedVersions } from "@finds/core/db/records";
+import type { Db } from "@finds/core/db/schema";
+import { groupBy } from "@finds/core/lists";
+import { TABLE_NAMES } from "@finds/core/records/tables";
+import type { TableName } from "@finds/core/records/types";
+import { decodeCursor, encodeCursor } from "./cursor";
+import type { Positions } from "./cursor";
+import type { Ledger } from "./ledger";
+import { personalStream } from "./streamWriter";
+import { syncTables } from "./tables";
+
+export const RECORDS_PER_PULL = 1000;
+
+interface Address {
+  tableName: TableName;
+  recordId: string;
+}
+
+interface Stream {
+  number: number;
+  head: number;
+  /** Sent first, so that a device never holds a group's finds without the group. */
+  introduction: Address[];
+}
+
+async function streamsOf(tx: Db, userId: string): Promise<Stream[]> {
+  const memberships = await tx
+    .selectFrom("memberships")
+    .select(["id", "groupId"])
+    .where("userId", "=", userId)
+    .execute();
+  const membershipIds = new Map(memberships.map(({ id, groupId }) => [groupId, id]));
+  const streams = await syncTables(tx)
+    .selectFrom("streams")
+    .selectAll()
+    .where("key", "in", [personalStream(userId), ...membershipIds.keys()])
+    .execute();
+  return streams.map(({ number, head, key }) => {
+    const membershipId = membershipIds.get(key);
+    const introduction: Address[] = membershipId
+      ? [
+          { tableName: "groups", recordId: key },
+          { tableName: "memberships", recordId: membershipId },
+        ]
+      : [];
+    return { number, head, introduction };
+  });
+}
+
+interface Page {
+  addresses: Address[];
+  positions: Positions;
+  remaining: number;
+}
+
+async function nextPage(tx: Db, userId: string, since: Positions): Promise<Page> {
+  const page: Page = { addresses: [], positions: new Map(), remaining: 0 };
+  const streams = (await streamsOf(tx, userId)).map((stream) => {
+    const seen = since.get(stream.number) ?? 0;
+    // A position past the head means that the data was rolled back by hand.
+    return { ...stream, seen: seen > stream.head ? 0 : seen };
+  });
+  // Small backlogs first: one large group's history shouldn't hold up the others' news.
+  streams.sort((a, b) => a.head - a.seen - (b.head - b.seen));
+
+  let room = RECORDS_PER_PULL;
+  for (const { number, head, seen, introduction } of streams) {
+    let reached = seen;
+    if (seen < head && room > 0) {
+      const entries = await syncTables(tx)
+        .selectFrom("streamEntries")
+        .select(["seq", "tableName", "recordId"])
+        .where("stream", "=", number)
+        .where("seq", ">", seen)
+        .where((eb) => eb.or([eb("audience", "is", null), eb("audience", "=", userId)]))
+        .orderBy("seq")
+        .limit(room)
+        .execute();
+      page.addresses.push(...(seen === 0 ? introduction : []), ...entries);
+      room -= entries.length;
+      reached = room > 0 ? head : (entries.at(-1)?.seq ?? head);
+    }
+    page.positions.set(number, reached);
+    page.remaining += head - reached;
+  }
+  return page;
+}
+
+async function recordsAt(tx: Db, addresses: Address[]): Promise<PullReply["changes"]> {
+  const byTable = groupBy(addresses, (address) => address.tableName);
+  const changes = {} as PullReply["changes"];
+  for (const table of TABLE_NAMES) {
+    const ids = [...new Set(byTable.get(table)?.map((address) => address.recordId))];
+    const versions = await storedVersions(tx, table, ids);
+    changes[table] = ids.flatMap((id) => versions.get(id) ?? []);
+  }
+  return changes;
+}
+
+/** The current version of each record that changed after the cursor, a page at a time. */
+export async function pullChanges(
+  ledger: Ledger,
+  userId: string,
+  since: string | undefined,
+): Promise<PullReply> {
+  const epoch = await ledger.epoch();
+  const seen = decodeCursor(since, epoch);
+  return ledger.db.transaction().execute(async (tx) => {
+    const { addresses, positions, remaining } = await nextPage(tx, userId, seen);
+    const revoked = await syncTables(tx)
+      .selectFrom("revocations")
+      .select("groupId")
+      .where("userId", "=", userId)
+      .execute();
+    return {
+      changes: await recordsAt(tx, addresses),
+      cursor: encodeCursor(epoch, positions),
+      hasMore: remaining > 0,
+      remaining,
+      revokedGroupIds: revoked.map((row) => row.groupId),
+      epoch,
+      serverTime: ledger.now(),
+    };
+  });
+}
