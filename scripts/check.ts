@@ -1,7 +1,9 @@
-import { dirname } from "node:path";
 import { succeeds } from "./run";
 
-const projects = [...new Bun.Glob("{,*/}tsconfig.json").scanSync()].map(dirname);
+const projects = [
+  "tsconfig.source.json",
+  ...new Bun.Glob("{app,extension}/tsconfig.json").scanSync(),
+];
 const commands = [["vp", "check"], ...projects.map((project) => ["tsc", "-p", project])];
 
 const passed = await Promise.all(commands.map((command) => succeeds(command)));

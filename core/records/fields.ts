@@ -26,7 +26,7 @@ export function text(label: string, max: number): z.ZodString {
 /** Null, blank and left out all mean "none", and are stored as null. */
 export function optional<Schema extends z.ZodType>(
   schema: Schema,
-): z.ZodType<z.output<Schema> | null, z.input<Schema> | null | undefined> {
+): z.ZodDefault<z.ZodType<z.output<Schema> | null, z.input<Schema> | null>> {
   const blankAsNull = (value: unknown): unknown =>
     value === undefined || (typeof value === "string" && !value.trim()) ? null : value;
   return z.preprocess(blankAsNull, schema.nullable()).default(null) as never;
