@@ -1,0 +1,27 @@
+import { Database } from "bun:sqlite";
+import { mkdirSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { describeFailure, errorCode } from "./failure";
+
+export const LOCK_FILE = "lock";
+
+/**
+ * Keeps other servers and restores out of a data folder. It is SQLite's file lock, which the
+ * system releases when its process dies, so a crash leaves nothing to clean up.
+ */
+export function lockDataFolder(dataDir: string): Disposable {
+  using onFailure = new DisposableStack();
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    const lock = onFailure.use(new Database(join(dataDir, LOCK_FILE)));
+    lock.run("pragma journal_mode = off");
+    lock.run("begin exclusive");
+    return onFailure.move();
+  } catch (error) {
+    const fault =
+      errorCode(error) === "SQLITE_BUSY"
+        ? "is in use by a running Finds server or restore. Stop that first."
+        : `can't be used: ${describeFailure(error)}`;
+    throw new Error(`DATA_DIR: ${resolve(dataDir)} ${fault}`, { cause: error });
+  }
+}

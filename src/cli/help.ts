@@ -1,0 +1,15 @@
+import { SETTINGS } from "../env";
+
+const COMMANDS = `Usage: finds <command>
+
+Commands:
+  serve [--api-only]   Serve the API and the web app
+  --help, --version`;
+
+export function helpText(): string {
+  const settings = Object.entries(SETTINGS).map(([name, setting]) => {
+    const fallback = String(setting.default ?? "");
+    return `  ${name.padEnd(26)}${setting.desc}${fallback && ` (default ${fallback})`}`;
+  });
+  return `${COMMANDS}\n\nSettings, from the environment or a .env file:\n${settings.join("\n")}`;
+}

@@ -1,0 +1,36 @@
+import { join } from "node:path";
+import { parseArgs } from "node:util";
+import { version } from "../package.json";
+import { describeFailure } from "./cli/failure";
+import { helpText } from "./cli/help";
+import { serveUntilStopped } from "./cli/serveUntilStopped";
+import { readSettings } from "./env";
+
+/** The same from src/ in a checkout and from dist/ in the installed package. */
+const WEB_FOLDER = join(import.meta.dir, "../app/dist");
+
+async function run(args: string[]): Promise<void> {
+  const [command, ...rest] = args;
+  if (command === undefined || args.includes("--help") || args.includes("-h")) {
+    return console.log(helpText());
+  }
+  switch (command) {
+    case "--version":
+    case "-v":
+      return console.log(version);
+    case "serve": {
+      const { values } = parseArgs({ args: rest, options: { "api-only": { type: "boolean" } } });
+      return serveUntilStopped(readSettings(), values["api-only"] ? null : WEB_FOLDER);
+    }
+    default:
+      throw new Error(`There is no command "${command}". See "finds --help".`);
+  }
+}
+
+try {
+  await run(process.argv.slice(2));
+  process.exit(0);
+} catch (error) {
+  console.error(process.env.LOG_LEVEL === "debug" ? error : describeFailure(error));
+  process.exit(1);
+}
