@@ -1,3 +1,45 @@
+import { sql } from "kysely";
 import type { Kysely } from "kysely";
 
-export async function createSearchIndex(_db: Kysely<unknown>): Promise<void> {}
+/** docs/search-engine.md explains these tables. */
+export async function createSearchIndex(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable("searchGroups")
+    .addColumn("number", "integer", (column) => column.primaryKey().autoIncrement())
+    .addColumn("groupId", "text", (column) => column.notNull().unique())
+    .addColumn("slots", "integer", (column) => column.notNull())
+    .addColumn("version", "bigint", (column) => column.notNull())
+    .execute();
+
+  await db.schema
+    .createTable("searchSlots")
+    .addColumn("groupNumber", "integer", (column) => column.notNull())
+    .addColumn("findId", "text", (column) => column.notNull())
+    .addColumn("slot", "integer", (column) => column.notNull())
+    .addPrimaryKeyConstraint("searchSlots_key", ["groupNumber", "findId"])
+    .modifyEnd(sql`without rowid`)
+    .execute();
+
+  await db.schema
+    .createTable("searchColumns")
+    .addColumn("groupNumber", "integer", (column) => column.notNull())
+    .addColumn("name", "text", (column) => column.notNull())
+    .addColumn("block", "integer", (column) => column.notNull())
+    .addColumn("version", "bigint", (column) => column.notNull())
+    .addColumn("json", "text", (column) => column.notNull())
+    .addPrimaryKeyConstraint("searchColumns_key", ["groupNumber", "name", "block"])
+    .execute();
+
+  // A term is five characters of group and then a word, so these prefixes are one and two letters.
+  const statements = [
+    sql`create virtual table searchText using fts5(
+      terms, content='', contentless_delete=1, tokenize='ascii', prefix='6 7')`,
+    sql`create virtual table searchReversed using fts5(
+      terms, content='', contentless_delete=1, tokenize='ascii', detail=none)`,
+    sql`create virtual table searchTextTerms using fts5vocab(searchText, row)`,
+    sql`create virtual table searchReversedTerms using fts5vocab(searchReversed, row)`,
+    sql`insert into searchText(searchText, rank) values ('usermerge', 2)`,
+    sql`insert into searchReversed(searchReversed, rank) values ('usermerge', 2)`,
+  ];
+  for (const statement of statements) await statement.execute(db);
+}

@@ -1,0 +1,115 @@
+import type { Db } from "../../db/schema";
+import { groupBy } from "../../lists";
+import { indexTables } from "../tables";
+import type { IndexedGroup } from "../tables";
+import type { Column } from "./definitions";
+import { BLOCK_SIZE } from "./findSet";
+
+/** About 100 MB with every column read. The groups of the current search always stay. */
+const SLOTS_IN_MEMORY = 400_000;
+/** What a group costs however few finds it has, in slots. */
+const GROUP_OVERHEAD = 100;
+
+interface Loaded<Value> {
+  version: number;
+  value: Value;
+}
+
+export interface CollectionLink {
+  id: string;
+  parentId: string | null;
+}
+
+interface GroupMemory {
+  weight: number;
+  columns: Map<Column, Loaded<unknown[]>>;
+  collections?: Loaded<CollectionLink[]>;
+}
+
+export function blockCount(group: IndexedGroup): number {
+  return Math.ceil(group.slots / BLOCK_SIZE);
+}
+
+/**
+ * The parsed columns of recently searched groups. It holds no answers, and each use is checked
+ * against the version in the database, so a write by any process is seen at once.
+ */
+export class ColumnMemory {
+  private readonly groups = new Map<number, GroupMemory>();
+  private readonly capacity: number;
+  private weight = 0;
+
+  constructor(capacity = SLOTS_IN_MEMORY) {
+    this.capacity = capacity;
+  }
+
+  /** Marks these groups as the most recently used, and forgets the least if memory is full. */
+  use(groups: readonly IndexedGroup[]): void {
+    for (const { number, slots } of groups) {
+      const memory = this.groups.get(number) ?? { weight: 0, columns: new Map() };
+      this.weight += slots + GROUP_OVERHEAD - memory.weight;
+      memory.weight = slots + GROUP_OVERHEAD;
+      this.groups.delete(number);
+      this.groups.set(number, memory);
+    }
+    for (const [number, { weight }] of this.groups) {
+      if (this.weight <= this.capacity || this.groups.size <= groups.length) break;
+      this.groups.delete(number);
+      this.weight -= weight;
+    }
+  }
+
+  /** Every block of these groups, in order. Only those written since the last read are fetched. */
+  async blocks<Block>(
+    db: Db,
+    groups: readonly IndexedGroup[],
+    column: Column<never, Block>,
+  ): Promise<Block[]> {
+    const loaded = (group: IndexedGroup): Loaded<Block[]> | undefined =>
+      this.of(group).columns.get(column) as Loaded<Block[]> | undefined;
+    const stale = groups.filter((group) => loaded(group)?.version !== group.version);
+    for (const [since, behind] of groupBy(stale, (group) => loaded(group)?.version ?? 0)) {
+      const numbers = behind.map((group) => group.number);
+      const rows = await indexTables(db)
+        .selectFrom("searchColumns")
+        .select(["groupNumber", "block", "json"])
+        .where("groupNumber", "in", numbers)
+        .where("name", "=", column.name)
+        .where("version", ">", since)
+        .execute();
+      const written = groupBy(rows, (row) => row.groupNumber);
+      for (const group of behind) {
+        const value = loaded(group)?.value ?? [];
+        while (value.length < blockCount(group)) value.push(column.kind.read(null));
+        for (const { block, json } of written.get(group.number) ?? []) {
+          value[block] = column.kind.read(json);
+        }
+        this.of(group).columns.set(column, { version: group.version, value });
+      }
+    }
+    return ([] as Block[]).concat(...groups.map((group) => loaded(group)?.value ?? []));
+  }
+
+  /** Each group's live collections. */
+  async collections(db: Db, groups: readonly IndexedGroup[]): Promise<CollectionLink[][]> {
+    const stale = groups.filter((group) => this.of(group).collections?.version !== group.version);
+    if (stale.length > 0) {
+      const groupIds = stale.map((group) => group.groupId);
+      const rows = await db
+        .selectFrom("collections")
+        .select(["groupId", "id", "parentId"])
+        .where("groupId", "in", groupIds)
+        .execute();
+      const byGroup = groupBy(rows, (row) => row.groupId);
+      for (const group of stale) {
+        const value = byGroup.get(group.groupId) ?? [];
+        this.of(group).collections = { version: group.version, value };
+      }
+    }
+    return groups.map((group) => this.of(group).collections?.value ?? []);
+  }
+
+  private of(group: IndexedGroup): GroupMemory {
+    return this.groups.get(group.number) as GroupMemory;
+  }
+}

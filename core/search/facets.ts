@@ -1,0 +1,125 @@
+import punycode from "punycode/";
+import { countByCollection } from "./collections";
+import {
+  FIND_COLUMNS,
+  REACTION_COLUMNS,
+  reactionCountOf,
+  withParentDomains,
+} from "./columns/definitions";
+import type { LabelColumn } from "./columns/definitions";
+import type { FindSet } from "./columns/findSet";
+import { matchingFinds } from "./filters";
+import type { Library } from "./library";
+import { SEARCH_LIMITS } from "./query";
+import type { FacetName, SearchQuery } from "./query";
+import type { FacetValue, SearchResult } from "./result";
+import type { Scope } from "./scope";
+import { byCodePoint, labelKey } from "./text/fold";
+
+type Counts = Map<string, number>;
+type Counter = (scope: Scope, finds: FindSet) => Promise<Counts>;
+
+function addTo(counts: Counts, value: string, count: number): void {
+  counts.set(value, (counts.get(value) ?? 0) + count);
+}
+
+export async function countLabels(
+  scope: Scope,
+  finds: FindSet,
+  column: LabelColumn,
+): Promise<Counts> {
+  const counts: Counts = new Map();
+  (await scope.read(column)).forEach((rowsOf, block) => {
+    if (finds.count(block, 1) === 0) return;
+    for (const [label, rows] of rowsOf) {
+      const count = finds.countAmong(block, rows);
+      if (count > 0) addTo(counts, label, count);
+    }
+  });
+  return counts;
+}
+
+export function largestFirst(counts: Counts): FacetValue[] {
+  return [...counts]
+    .filter(([, count]) => count > 0)
+    .map(([value, count]) => ({ value, count }))
+    .sort((a, b) => b.count - a.count || byCodePoint(a.value, b.value));
+}
+
+/** Adds up the spellings of each brand or tag under the commonest one. */
+function bySpelling(column: LabelColumn): Counter {
+  return async (scope, finds) => {
+    const spellings = new Map<string, string>();
+    const counts: Counts = new Map();
+    for (const { value, count } of largestFirst(await countLabels(scope, finds, column))) {
+      const key = labelKey(value);
+      if (!spellings.has(key)) spellings.set(key, value);
+      addTo(counts, spellings.get(key) as string, count);
+    }
+    return counts;
+  };
+}
+
+const COUNTERS: Record<FacetName, Counter> = {
+  groupIds: async ({ groups }, finds) =>
+    new Map(groups.map((group) => [group.groupId, finds.count(group.firstBlock, group.blocks)])),
+  foundBy: (scope, finds) => countLabels(scope, finds, FIND_COLUMNS.foundBy),
+  collectionIds: countByCollection,
+  async reactions(scope, finds) {
+    const counts: Counts = new Map();
+    for (const [label, count] of await countLabels(scope, finds, REACTION_COLUMNS.reactions)) {
+      addTo(counts, reactionCountOf(label).emoji, count);
+    }
+    return counts;
+  },
+  async domains(scope, finds) {
+    const exact = await countLabels(scope, finds, FIND_COLUMNS.domain);
+    const counts: Counts = new Map();
+    for (const [domain, count] of exact) {
+      for (const site of withParentDomains(domain)) if (exact.has(site)) addTo(counts, site, count);
+    }
+    return counts;
+  },
+  brands: bySpelling(FIND_COLUMNS.brand),
+  tags: bySpelling(FIND_COLUMNS.tag),
+  types: (scope, finds) => countLabels(scope, finds, FIND_COLUMNS.type),
+  currencies: (scope, finds) => countLabels(scope, finds, FIND_COLUMNS.currency),
+};
+
+/** An international name is stored in ASCII, and people type the other spelling. */
+function bothSpellings(domain: string): string {
+  try {
+    return `${domain}\n${punycode.toUnicode(domain)}`;
+  } catch {
+    return domain;
+  }
+}
+
+function containing(name: FacetName, values: FacetValue[], facetText: string): FacetValue[] {
+  const sought = labelKey(facetText);
+  if (!sought || !(name === "domains" || name === "brands" || name === "tags")) return values;
+  return values.filter(({ value }) =>
+    labelKey(name === "domains" ? bothSpellings(value) : value).includes(sought),
+  );
+}
+
+/** Each facet counts the finds that pass every filter but its own. */
+export async function facetsOf(
+  library: Library,
+  query: SearchQuery,
+  matching: FindSet,
+): Promise<SearchResult["facets"]> {
+  const facets: SearchResult["facets"] = {};
+  for (const name of new Set(query.facets)) {
+    const field = name === "currencies" ? "price" : name;
+    const without = { ...query, [field]: null };
+    const scope = library.scopeOf(without);
+    const finds = query[field] ? await matchingFinds(scope, without) : matching;
+    const values = largestFirst(await COUNTERS[name](scope, finds));
+    facets[name] = containing(name, values, query.facetText ?? "").slice(
+      0,
+      SEARCH_LIMITS.facetValues,
+    );
+  }
+  return facets;
+}

@@ -1,0 +1,55 @@
+import type { Db } from "../db/schema";
+import { Refusal } from "../refusal";
+import type { ColumnMemory } from "./columns/memory";
+import { matchingFinds } from "./filters";
+import type { SearchQuery } from "./query";
+import { Scope } from "./scope";
+import { indexTables } from "./tables";
+import type { IndexedGroup } from "./tables";
+
+/** One person's groups for the length of one request. Nothing else can be searched through it. */
+export class Library {
+  private readonly db: Db;
+  private readonly memory: ColumnMemory;
+  private readonly memberOf: Set<string>;
+  private readonly groups: IndexedGroup[];
+  private readonly scopes = new Map<string, Scope>();
+
+  private constructor(db: Db, memory: ColumnMemory, memberOf: Set<string>, groups: IndexedGroup[]) {
+    this.db = db;
+    this.memory = memory;
+    this.memberOf = memberOf;
+    this.groups = groups;
+    memory.use(groups);
+  }
+
+  static async open(db: Db, memory: ColumnMemory, userId: string): Promise<Library> {
+    const rows = await indexTables(db)
+      .selectFrom("memberships")
+      .leftJoin("searchGroups", "searchGroups.groupId", "memberships.groupId")
+      .select(["memberships.groupId", "number", "slots", "version"])
+      .distinct()
+      .where("userId", "=", userId)
+      .execute();
+    const indexed = rows.filter((row): row is IndexedGroup => Boolean(row.slots));
+    return new Library(db, memory, new Set(rows.map((row) => row.groupId)), indexed);
+  }
+
+  scopeOf(query: SearchQuery): Scope {
+    const groupIds = query.groupIds ?? [];
+    const key = groupIds.join();
+    let scope = this.scopes.get(key);
+    if (scope) return scope;
+    if (groupIds.some((groupId) => !this.memberOf.has(groupId))) {
+      throw new Refusal("not_a_member", "groupIds: You aren't a member of this group");
+    }
+    const searched = this.groups.filter(({ groupId }) => !key || groupIds.includes(groupId));
+    scope = new Scope(this.db, this.memory, searched);
+    this.scopes.set(key, scope);
+    return scope;
+  }
+
+  async count(query: SearchQuery): Promise<number> {
+    return (await matchingFinds(this.scopeOf(query), query)).count();
+  }
+}

@@ -1,0 +1,67 @@
+import { ROWS_PER_STATEMENT } from "../db/records";
+import type { Db } from "../db/schema";
+import { inChunks } from "../lists";
+import { indexTables } from "./tables";
+import type { IndexedGroup } from "./tables";
+
+/** Moves the group to its next version, and adds this many slots at its end. */
+export function advanceGroup(tx: Db, groupId: string, added: number): Promise<IndexedGroup> {
+  return indexTables(tx)
+    .insertInto("searchGroups")
+    .values({ groupId, slots: added, version: 1 })
+    .onConflict((conflict) =>
+      conflict.column("groupId").doUpdateSet((eb) => ({
+        slots: eb("searchGroups.slots", "+", added),
+        version: eb("searchGroups.version", "+", 1),
+      })),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Gives these finds the group's last slots, in order. */
+export async function takeSlots(
+  tx: Db,
+  { number: groupNumber, slots }: IndexedGroup,
+  findIds: readonly string[],
+): Promise<Map<string, number>> {
+  const first = slots - findIds.length;
+  const rows = findIds.map((findId, at) => ({ groupNumber, findId, slot: first + at }));
+  for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
+    await indexTables(tx).insertInto("searchSlots").values(chunk).execute();
+  }
+  return new Map(rows.map(({ findId, slot }) => [findId, slot]));
+}
+
+/** Finds that haven't arrived have no slot. */
+export async function storedSlots(
+  tx: Db,
+  group: IndexedGroup,
+  findIds: readonly string[],
+): Promise<Map<string, number>> {
+  const slots = new Map<string, number>();
+  for (const chunk of inChunks(findIds, ROWS_PER_STATEMENT)) {
+    const rows = await indexTables(tx)
+      .selectFrom("searchSlots")
+      .select(["findId", "slot"])
+      .where("groupNumber", "=", group.number)
+      .where("findId", "in", chunk)
+      .execute();
+    for (const { findId, slot } of rows) slots.set(findId, slot);
+  }
+  return slots;
+}
+
+export async function releaseSlots(
+  tx: Db,
+  group: IndexedGroup,
+  findIds: readonly string[],
+): Promise<void> {
+  for (const chunk of inChunks(findIds, ROWS_PER_STATEMENT)) {
+    await indexTables(tx)
+      .deleteFrom("searchSlots")
+      .where("groupNumber", "=", group.number)
+      .where("findId", "in", chunk)
+      .execute();
+  }
+}

@@ -1,0 +1,46 @@
+import { liveRecords } from "../../db/records";
+import type { Db } from "../../db/schema";
+import { groupBy } from "../../lists";
+import type { Find } from "../../records/types";
+import type { Snippet } from "../result";
+
+/** A piece of searchable text besides the title. Each tag and each comment is its own. */
+export interface Field {
+  name: Snippet["field"];
+  text: string;
+}
+
+/** A browser copies `Belém` as `Bel%C3%A9m`, and people search for what they read. */
+function readableUrl(url: string): string {
+  return url.replace(/^https?:\/\/(www\.)?/i, "").replace(/(%[0-9a-f]{2})+/gi, (escapes) => {
+    try {
+      return decodeURIComponent(escapes);
+    } catch {
+      return escapes;
+    }
+  });
+}
+
+export function ownFields(find: Find): Field[] {
+  const fields = find.tags.map((text): Field => ({ name: "tags", text }));
+  if (find.brand) fields.push({ name: "brand", text: find.brand });
+  if (find.placeName) fields.push({ name: "placeName", text: find.placeName });
+  if (find.note) fields.push({ name: "note", text: find.note });
+  if (find.url) fields.push({ name: "url", text: readableUrl(find.url) });
+  return fields;
+}
+
+/** File names, then comments from the oldest, by find id. */
+export async function attachedFields(
+  db: Db,
+  findIds: readonly string[],
+): Promise<Map<string | null, Field[]>> {
+  const files = await liveRecords(db, "files", "findId", findIds);
+  const comments = await liveRecords(db, "messages", "findId", findIds);
+  comments.sort((a, b) => a.sentAt - b.sentAt || (a.id < b.id ? -1 : 1));
+  const fields: (Field & { findId: string | null })[] = [
+    ...files.map(({ findId, name }) => ({ findId, name: "fileName" as const, text: name ?? "" })),
+    ...comments.map(({ findId, text }) => ({ findId, name: "comments" as const, text })),
+  ];
+  return groupBy(fields, (field) => field.findId);
+}

@@ -1,0 +1,34 @@
+import type { Db } from "../../db/schema";
+import type { Term } from "./terms";
+
+/** A find's folded words. */
+export interface TextEntry {
+  slot: number;
+  title: string[];
+  /** A phrase never runs from one field into the next. */
+  fields: string[][];
+}
+
+export interface TextMatches {
+  slots: number[];
+  /** Those of `slots` whose title alone satisfies the terms. */
+  titleSlots: number[];
+}
+
+/** All that search asks of a database's text engine. Groups go by their index number. */
+export interface TextIndex {
+  add(tx: Db, group: number, entries: readonly TextEntry[]): Promise<void>;
+  remove(tx: Db, group: number, slots: readonly number[]): Promise<void>;
+  removeGroup(tx: Db, group: number): Promise<void>;
+  /** For each of `groups`, the finds that hold all of the terms, or any of them. */
+  match(
+    db: Db,
+    groups: readonly number[],
+    terms: readonly Term[],
+    needs: "all" | "any",
+  ): Promise<TextMatches[]>;
+  /** Words of these groups, among them every one that is one edit away from `word`. */
+  wordsLike(db: Db, groups: readonly number[], word: string): Promise<string[]>;
+  /** One short step of upkeep. True while there is more to do. */
+  tidy(tx: Db): Promise<boolean>;
+}
