@@ -45,6 +45,8 @@ export function choosePrice(
   localCurrency: string | null,
 ): Price | null {
   const prices = stated.flatMap((each) => readStated(each, shown, localCurrency) ?? []);
-  const [printed] = shown;
-  return prices.find((price) => printed && isSame(price, printed)) ?? prices[0] ?? printed ?? null;
+  const confirmed = prices.find((price) => shown.some((printed) => isSame(price, printed)));
+  // Two printed prices, such as net and gross or two sizes, leave it open which one is meant.
+  const undisputed = shown.find((price) => shown.every((other) => isSame(price, other)));
+  return confirmed ?? prices[0] ?? undisputed ?? null;
 }

@@ -27,7 +27,7 @@ const PRICE_BOXES = [
 
 /** A former price, a saving, a rate or a charge. OpenCart's `price-old-live` is a normal price. */
 const NOT_TO_PAY =
-  /\b(old(?! live)\w*|was|before|previous|original|compare|strike\w*|crossed|through|barre|rrp|msrp|uvp|list ?price|save|savings?|shipping|delivery|per|unit price|install?ments?|month\w*|no ?tax|price tax|excl\w*|ex (vat|tax)|hidden)\b/;
+  /\b(old(?! live)\w*|was|before|previous|original|compare|strike\w*|crossed|through|barre|rrp|msrp|uvp|list ?price|save|savings?|shipping|delivery|per|unit price|install?ments?|month\w*|price tax|excl\w*|ex (vat|tax)|hidden)\b/;
 const NOT_TO_PAY_WORDS =
   /\b(was|rrp|msrp|uvp|statt|save|off|shipping|delivery|over|month|mo|ex(cl)?\.? vat)\b|\/ ?(kg|l|100)\b/i;
 
@@ -36,8 +36,8 @@ const STRUCK_OR_ELSEWHERE =
   'del, s, strike, [style*="line-through"], [hidden], a[href]:not([href^="#"])';
 const LONGEST_LINE = 50;
 
-const countAmounts = (prices: Price[]): number =>
-  new Set(prices.map(({ priceMinor }) => priceMinor)).size;
+const countAmounts = (shown: { price: Price }[]): number =>
+  new Set(shown.map(({ price }) => price.priceMinor)).size;
 
 /** "$19<sup>99</sup>" reads as "$1999", so a line whose number spans elements isn't trusted. */
 function lineOf(element: PageElement): string {
@@ -74,25 +74,23 @@ function pricesToPay(
 
   // Several amounts that all look alike are a list of products.
   const byLook = groupBy(shown, ({ look }) => look);
-  return shown
-    .filter(({ look }) => countAmounts(byLook.get(look)?.map(({ price }) => price) ?? []) <= 2)
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ price }) => price);
+  const single = shown.filter(({ look }) => countAmounts(byLook.get(look) ?? []) <= 2);
+  const best = Math.min(...single.map(({ rank }) => rank));
+  return single.filter(({ rank }) => rank === best).map(({ price }) => price);
 }
 
-/** The prices that a reader would take for this product's, the likeliest first. */
+/** The prices that a reader would take for this product's. Several are equally likely. */
 export function shownPrices(page: Page, layout: Layout, localCurrency: string | null): Price[] {
   const boxes = all(page.root, PRICE_BOXES).filter((box) => textOf(box).length < 300);
   const inBoxes = [...new Set(boxes.flatMap((box) => [box, ...all(box, "*")]))];
   const named = pricesToPay(inBoxes, layout, localCurrency);
   if (named.length > 0) return named;
 
-  // Generated class names say nothing, so a lone price beside the heading has to do.
+  // Generated class names say nothing, so a bare price beside the heading has to do.
   const [, ...around] = layout.heading ? lineage(layout.heading).slice(0, 4) : [];
   const panel = around.reverse().find((ancestor) => textOf(ancestor).length < 1000);
   const bare = panel ? all(panel, "*").filter((element) => splitPrice(textOf(element))) : [];
-  const beside = pricesToPay(bare, layout, localCurrency);
-  return countAmounts(beside) === 1 ? beside : [];
+  return pricesToPay(bare, layout, localCurrency);
 }
 
 const BUY_BUTTON =

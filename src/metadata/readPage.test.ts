@@ -134,6 +134,7 @@ describe("printed prices", () => {
     '<p class="price">199 kr</p>',
     '<p class="price">€10 – €20</p>',
     '<p class="price">Top 10</p>',
+    '<p class="price">Net €40</p><p class="price">Gross €48</p>',
     '<p class="price">€1</p><p class="price">€2</p><p class="price">€3</p>',
   ])("%s is too unsure", (body) => expect(priceOf(shopPage(body))).toBeNull());
 
