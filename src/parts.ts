@@ -2,44 +2,70 @@ import type { Db } from "@finds/core/db/schema";
 import type { Server } from "bun";
 import { pino } from "pino";
 import type { Logger } from "pino";
+import { createCourier } from "./auth/courier";
+import type { Courier } from "./auth/courier";
+import { createIdTokenChecker, PROVIDER_KEY_URLS } from "./auth/providers";
+import type { IdTokenChecker, Provider } from "./auth/providers";
 import type { Session } from "./auth/sessions";
+import type { Identity } from "./db/accountTables";
 import type { Settings } from "./env";
 import { createRateLimiter } from "./middleware/rateLimiter";
 import type { RateLimiter } from "./middleware/rateLimiter";
+import type { Socket } from "./realtime/connections";
+import { createLedger } from "./sync/ledger";
+import type { Ledger } from "./sync/ledger";
+import { inProcessSignals } from "./sync/signals";
+import type { Signals } from "./sync/signals";
 
-/** The parts that a test or the demo may supply in place of the real ones. */
+/** What a command, a test or the demo may supply in place of the default. */
 export interface Replaceable {
   now: () => number;
   log: Logger;
   limiter: RateLimiter;
+  courier: Courier;
+  providerKeyUrls: Record<Provider, string>;
   /** The built web app. Without it only the API is served. */
   webFolder: string | null;
+  /** The demo's fixed user, as whom anyone may sign in. */
+  demoIdentity: Identity | null;
 }
 
 /** Everything that routes work with. */
-export interface Parts extends Replaceable {
+export interface Parts extends Omit<Replaceable, "providerKeyUrls"> {
   settings: Settings;
   /** The origin for links in mail and invites, without a trailing slash. */
   publicUrl: string;
   db: Db;
+  signals: Signals;
+  ledger: Ledger;
+  checkIdToken: IdTokenChecker;
 }
 
 export interface AppEnv {
   /** There is no server when the app is called in-process. */
-  Bindings: { server?: Server<unknown> };
-  /** Set on every route that needs a session. */
-  Variables: Session;
+  Bindings: { server?: Server<Socket["data"]> };
+  /** The session is set on every route that needs one. */
+  Variables: Session & { clientAddress: () => string };
 }
 
 export function assembleParts(
   given: Pick<Parts, "settings" | "publicUrl" | "db"> & Partial<Replaceable>,
 ): Parts {
-  const { settings, now = Date.now } = given;
+  const { settings, publicUrl, db, now = Date.now, providerKeyUrls = PROVIDER_KEY_URLS } = given;
+  const log = given.log ?? pino({ level: settings.LOG_LEVEL, base: null });
+  const signals = inProcessSignals();
   return {
-    ...given,
+    settings,
+    publicUrl,
+    db,
     now,
-    log: given.log ?? pino({ level: settings.LOG_LEVEL, base: null }),
+    log,
+    signals,
+    ledger: createLedger({ db, signals, now }),
     limiter: given.limiter ?? createRateLimiter(now),
+    courier: given.courier ?? createCourier(settings, publicUrl, log),
+    checkIdToken: createIdTokenChecker(settings, providerKeyUrls, now),
     webFolder: given.webFolder ?? null,
+    demoIdentity: given.demoIdentity ?? null,
   };
 }

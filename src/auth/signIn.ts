@@ -1,42 +1,82 @@
+import type { Platform, SessionReply } from "@finds/core/api/shapes";
+import { cut } from "@finds/core/records/fields";
+import { LIMITS } from "@finds/core/records/limits";
+import { userFields } from "@finds/core/records/schemas";
 import type { User } from "@finds/core/records/types";
-import { userFor } from "../accounts/userFor";
+import { DEVICES_PER_PERSON, devicesOf, forgetDevices } from "../accounts/devices";
+import { attachIdentities, newUserId, userWith } from "../accounts/identities";
 import { accountTables } from "../db/accountTables";
-import type { DeviceRow, Identity, Platform } from "../db/accountTables";
+import type { DeviceRow, Identity } from "../db/accountTables";
 import type { Parts } from "../parts";
+import type { LedgerEntry } from "../sync/ledgerEntry";
 import { issueTokens } from "./sessions";
-import type { Tokens } from "./sessions";
 
-export interface SignedIn extends Tokens {
-  user: User;
+/** Nothing is taken from the address or number, which other members never see. */
+const UNNAMED = "New member";
+
+export interface SignedIn extends Omit<SessionReply, "device"> {
   device: DeviceRow;
-  serverTime: number;
+  isNewAccount: boolean;
 }
 
 export interface SignInRequest {
+  /** All proved already. The first that has an account chooses it. */
   identities: [Identity, ...Identity[]];
   platform: Platform;
+  /** Names a new account. An existing one keeps its name. */
   displayName?: string | null;
 }
 
-export function signIn(
-  { db, now }: Parts,
-  { identities, platform, displayName }: SignInRequest,
+async function createUser(entry: LedgerEntry, request: SignInRequest, now: number): Promise<User> {
+  const name = userFields.shape.displayName.safeParse(
+    cut(request.displayName ?? "", LIMITS.personName),
+  );
+  const user: User = {
+    id: await newUserId(entry.tx, request.identities),
+    displayName: name.data ?? UNNAMED,
+    avatarUrl: null,
+    createdAt: now,
+    updatedAt: now,
+    deleted: false,
+  };
+  await entry.record({ table: "users", record: user });
+  return user;
+}
+
+/** Signs a new device in, and makes the account if there is none. */
+export async function signIn(
+  { ledger, signals, now }: Parts,
+  request: SignInRequest,
 ): Promise<SignedIn> {
-  return db.transaction().execute(async (tx) => {
-    const user = await userFor(tx, identities[0], displayName ?? "New member", now());
-    const device = {
+  const { reply, displaced } = await ledger.write(async (entry) => {
+    const { tx } = entry;
+    const time = now();
+    const known = await userWith(tx, request.identities);
+    const user = known ?? (await createUser(entry, request, time));
+    await attachIdentities(tx, user.id, request.identities);
+
+    const displaced = (await devicesOf(tx, user.id))
+      .slice(DEVICES_PER_PERSON - 1)
+      .map(({ id }) => id);
+    await forgetDevices(tx, displaced);
+    const device: DeviceRow = {
       id: crypto.randomUUID(),
       userId: user.id,
-      platform,
-      createdAt: now(),
+      platform: request.platform,
+      createdAt: time,
       lastSyncAt: null,
     };
     await accountTables(tx).insertInto("devices").values(device).execute();
     const tokens = await issueTokens(
       tx,
       { userId: user.id, deviceId: device.id, generation: 0 },
-      now(),
+      time,
     );
-    return { ...tokens, user, device, serverTime: now() };
+    return {
+      reply: { ...tokens, user, device, isNewAccount: !known, serverTime: time },
+      displaced,
+    };
   });
+  signals.emit({ type: "signedOut", deviceIds: displaced });
+  return reply;
 }

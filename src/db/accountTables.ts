@@ -1,8 +1,8 @@
+import type { Platform } from "@finds/core/api/shapes";
 import type { Db } from "@finds/core/db/schema";
 import type { Kysely } from "kysely";
 
-export const PLATFORMS = ["ios", "android", "web", "extension"] as const;
-export type Platform = (typeof PLATFORMS)[number];
+export const PLATFORMS = ["ios", "android", "web", "extension"] as const satisfies Platform[];
 
 /** Something a person has proved to be theirs: an address, a number or a provider's user id. */
 export interface Identity {
@@ -27,6 +27,7 @@ interface AccountTables {
     attempts: number;
     expiresAt: number;
   };
+  usedNonces: { nonceHash: string; expiresAt: number };
   devices: DeviceRow;
   sessions: {
     sessionHash: string;

@@ -6,12 +6,14 @@ import type { Migrations } from "@finds/core/db/migrate";
 import type { Db, SharedTables } from "@finds/core/db/schema";
 import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
 import { sql } from "kysely";
+import { createSyncTables } from "./migrations/001-sync";
 import { createAccountTables } from "./migrations/002-accounts";
 
 export const IN_MEMORY = ":memory:";
 
 const serverMigrations: Migrations = {
   ...sharedMigrations,
+  "server/001-sync": createSyncTables,
   "server/002-accounts": createAccountTables,
 };
 
@@ -21,6 +23,8 @@ const PRAGMAS = [
   "journal_mode = wal",
   // Devices drop what the server acknowledges, so a commit has to outlive a power cut.
   "synchronous = full",
+  // Deleted locations and messages are overwritten where that costs no extra write.
+  "secure_delete = fast",
   "journal_size_limit = 67108864",
   "cache_size = -65536",
   "temp_store = memory",

@@ -1,6 +1,6 @@
+import type { Platform } from "@finds/core/api/shapes";
 import { signIn } from "../auth/signIn";
 import type { SignedIn } from "../auth/signIn";
-import type { Platform } from "../db/accountTables";
 import type { Parts } from "../parts";
 
 export type Send = (path: string, init: RequestInit) => Response | Promise<Response>;

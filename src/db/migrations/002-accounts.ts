@@ -20,6 +20,10 @@ export async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     key: ["kind", "subject"],
     indexes: [["linkHash"]],
   });
+  await createTable(db, "usedNonces", {
+    columns: { nonceHash: "text", expiresAt: "int" },
+    key: ["nonceHash"],
+  });
   await createTable(db, "devices", {
     columns: { id: "text", userId: "text", platform: "text", createdAt: "int", lastSyncAt: "int?" },
     key: ["id"],
