@@ -1,0 +1,87 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "@/context/theme";
+import { Text } from "./Text";
+import { TONES } from "./tones";
+import type { Tone } from "./tones";
+
+interface Person {
+  displayName: string;
+  avatarUrl?: string | null;
+}
+
+const AVATAR_TONES = Object.keys(TONES) as Tone[];
+
+function initials(name: string, count: number): string {
+  const firstLetters = name.match(/(?<![\p{L}\p{N}\p{M}'’])[\p{L}\p{N}]/gu) ?? Array.from(name);
+  return firstLetters.slice(0, count).join("").toUpperCase();
+}
+
+function toneOf(name: string): Tone {
+  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return AVATAR_TONES[sum % AVATAR_TONES.length] ?? "accent";
+}
+
+export function Avatar({ person, size = 36 }: { person: Person; size?: number }): ReactNode {
+  const { displayName, avatarUrl } = person;
+  return (
+    <Disc size={size} tone={toneOf(displayName)} text={initials(displayName, size < 32 ? 1 : 2)}>
+      {avatarUrl ? <Image alt="" source={avatarUrl} style={StyleSheet.absoluteFill} /> : null}
+    </Disc>
+  );
+}
+
+interface AvatarStackProps {
+  people: readonly Person[];
+  size?: number;
+  max?: number;
+}
+
+export function AvatarStack({ people, size = 24, max = 4 }: AvatarStackProps): ReactNode {
+  const { colors } = useTheme();
+  const shown = people.slice(0, max);
+  const more = people.length - shown.length;
+  const names = shown.map((person) => person.displayName).join(", ");
+  const ring = [styles.ring, { borderColor: colors.surface, borderRadius: size }];
+  if (shown.length === 0) return null;
+  return (
+    <View role="img" aria-label={more ? `${names} and ${more} more` : names} style={styles.stack}>
+      {shown.map((person, index) => (
+        <View key={index} style={ring}>
+          <Avatar person={person} size={size} />
+        </View>
+      ))}
+      {more > 0 && (
+        <View style={ring}>
+          <Disc size={size} tone="neutral" text={`+${Math.min(more, 99)}`} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Disc(props: { size: number; tone: Tone; text: string; children?: ReactNode }): ReactNode {
+  const { size, tone, text, children } = props;
+  const { colors } = useTheme();
+  const shape = { width: size, height: size, borderRadius: size / 2 };
+  return (
+    <View aria-hidden style={[styles.disc, shape, { backgroundColor: colors[TONES[tone].tint] }]}>
+      <Text
+        variant="label"
+        color={TONES[tone].ink}
+        allowFontScaling={false}
+        style={{ fontSize: Math.max(11, size * 0.38), lineHeight: size }}
+      >
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  stack: { flexDirection: "row", paddingRight: 6 },
+  ring: { borderWidth: 2, marginRight: -6 },
+});

@@ -1,0 +1,78 @@
+import { radius, space } from "@finds/core/look/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
+import { useTheme } from "@/context/theme";
+import { Button } from "./Button";
+import { errorMessage } from "./errorMessage";
+import { Icon } from "./Icon";
+import type { IconName } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+import { TONES } from "./tones";
+import type { Tone } from "./tones";
+
+export interface LabelledAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface BannerProps {
+  message: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: LabelledAction;
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  message,
+  detail,
+  tone = "accent",
+  icon = tone === "danger" ? "alert-circle-outline" : "information-circle-outline",
+  action,
+  onDismiss,
+  style,
+}: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { ink, tint } = TONES[tone];
+  return (
+    <View
+      role={tone === "danger" ? "alert" : "status"}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[tint] }, style]}
+    >
+      <Icon name={icon} size={20} color={ink} />
+      <View style={styles.texts}>
+        <Text variant="label" color={ink}>
+          {message}
+        </Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </View>
+      {action && <Button variant="plain" label={action.label} onPress={() => action.onPress()} />}
+      {onDismiss && <IconButton icon="close" label="Dismiss" color={ink} onPress={onDismiss} />}
+    </View>
+  );
+}
+
+/** Draws nothing while there is no error. */
+export function ErrorBanner(props: { error: unknown; onRetry?: () => void }): ReactNode {
+  const { error, onRetry } = props;
+  if (!error) return null;
+  const action = onRetry && { label: "Try again", onPress: onRetry };
+  return <Banner tone="danger" message={errorMessage(error)} action={action} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: radius.tile,
+  },
+  texts: { flex: 1, gap: 2, paddingVertical: 10 },
+});

@@ -1,0 +1,21 @@
+import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
+import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
+import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { typeScale } from "@finds/core/look/tokens";
+import type { TextStyle } from "react-native";
+
+export type TextVariant = keyof typeof typeScale;
+
+export const FONTS = {
+  Figtree400: Figtree_400Regular,
+  Figtree600: Figtree_600SemiBold,
+  Figtree700: Figtree_700Bold,
+  ...Ionicons.font,
+};
+
+/** Each weight is its own family: Android can't pick a weight from fonts loaded at run time. */
+export function typeStyle(variant: TextVariant): TextStyle {
+  const { fontSize, lineHeight, weight } = typeScale[variant];
+  return { fontSize, lineHeight, fontFamily: `Figtree${weight}` };
+}

@@ -1,0 +1,5 @@
+import { TextInput } from "react-native";
+
+export function useTextInputComponent(): typeof TextInput {
+  return TextInput;
+}
