@@ -35,7 +35,7 @@ interface Chore {
   name: string;
   everyMs: number;
   /** Resolving to true asks for another step soon. */
-  step(): Promise<boolean | void> | void;
+  step: () => Promise<boolean | void> | void;
 }
 
 const BETWEEN_STEPS_MS = 50;

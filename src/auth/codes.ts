@@ -51,16 +51,16 @@ export async function redeemCode(
     .executeTakeFirst();
   if (!open) return "gone";
   if (open.codeHash !== hashCode(code, open.linkHash)) return "wrong";
-  return (await useUp(db, open.linkHash, now)) ? "right" : "gone";
+  return (await spend(db, open.linkHash, now)) ? "right" : "gone";
 }
 
 export async function redeemLink(db: Db, linkToken: string, now: number): Promise<Identity> {
-  const identity = await useUp(db, hashToken(linkToken), now);
+  const identity = await spend(db, hashToken(linkToken), now);
   if (identity) return identity;
   throw new Refusal("code_expired", "That link has expired or was used. Ask for a new one.");
 }
 
-function useUp(db: Db, linkHash: string, now: number): Promise<Identity | undefined> {
+function spend(db: Db, linkHash: string, now: number): Promise<Identity | undefined> {
   return accountTables(db)
     .deleteFrom("signInCodes")
     .where("linkHash", "=", linkHash)

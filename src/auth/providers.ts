@@ -127,7 +127,7 @@ export function createIdTokenChecker(
 }
 
 /** An identity token signs in once: a copy of it is refused. */
-export async function useNonce(db: Db, provider: Provider, vouched: Vouched): Promise<void> {
+export async function spendNonce(db: Db, provider: Provider, vouched: Vouched): Promise<void> {
   const nonceHash = hashToken(`${provider} ${vouched.identities[0].subject} ${vouched.nonce}`);
   const first = await accountTables(db)
     .insertInto("usedNonces")

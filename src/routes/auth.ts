@@ -7,7 +7,7 @@ import { emailDestination, phoneDestination } from "../auth/addresses";
 import { proveWithCode, sendCode } from "../auth/codeFlow";
 import { redeemLink } from "../auth/codes";
 import { isPrinted } from "../auth/courier";
-import { googleClientIds, PROVIDERS, useNonce } from "../auth/providers";
+import { googleClientIds, PROVIDERS, spendNonce } from "../auth/providers";
 import { refreshSession } from "../auth/refresh";
 import { signIn } from "../auth/signIn";
 import { PLATFORMS } from "../db/accountTables";
@@ -86,7 +86,7 @@ export function authRoutes(parts: Parts): Hono<AppEnv> {
     .post("/auth/oauth", validate("json", providerToken), async (c) => {
       const given = c.req.valid("json");
       const vouched = await parts.checkIdToken(given);
-      await useNonce(parts.db, given.provider, vouched);
+      await spendNonce(parts.db, given.provider, vouched);
       const displayName = given.displayName ?? vouched.name;
       return c.json(await signIn(parts, { ...given, identities: vouched.identities, displayName }));
     })
