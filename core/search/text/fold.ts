@@ -2,7 +2,7 @@ const ASCII = /^[ -~]*$/;
 
 /** Accents, Hebrew and Arabic vowel marks, and selectors. Other scripts spell with their marks. */
 const IGNORED_MARKS =
-  /(?=\p{M})[\u0300-\u05FF\u0610-\u06FF\u08D3-\u08FF\u1AB0-\u1AFF\u1DC0-\u20FF\uFE00-\uFE2F\u{E0100}-\u{E01EF}]|\u0640/gu;
+  /(?=\p{M})[\u{300}-\u{6FF}\u{8D3}-\u{8FF}\u{1AB0}-\u{1AFF}\u{1DC0}-\u{20FF}\u{FE00}-\u{FE2F}\u{E0100}-\u{E01EF}]|\u0640/gu;
 
 /** What Unicode doesn't decompose, but people type without its stroke or ligature. */
 const PLAIN: Record<string, string> = {
