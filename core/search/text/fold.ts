@@ -2,7 +2,7 @@ const ASCII = /^[ -~]*$/;
 
 /** Accents, Hebrew and Arabic vowel marks, and selectors. Other scripts spell with their marks. */
 const IGNORED_MARKS =
-  /(?=\p{M})[\u{300}-\u{6FF}\u{8D3}-\u{8FF}\u{1AB0}-\u{1AFF}\u{1DC0}-\u{20FF}\u{FE00}-\u{FE2F}\u{E0100}-\u{E01EF}]|\u0640/gu;
+  /(?=\p{M})[\u02FF-\u06FF\u08A0-\u08FF\u1AA0-\u1AFF\u1D00-\u20FF\uFDFF-\uFE30\u{E0000}-\u{E01FF}]|\u0640/gu;
 
 /** What Unicode doesn't decompose, but people type without its stroke or ligature. */
 const PLAIN: Record<string, string> = {
