@@ -3,8 +3,6 @@ import { mkdirSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { describeFailure, errorCode } from "./failure";
 
-export const LOCK_FILE = "lock";
-
 /**
  * Keeps other servers and restores out of a data folder. It is SQLite's file lock, which the
  * system releases when its process dies, so a crash leaves nothing to clean up.
@@ -13,7 +11,7 @@ export function lockDataFolder(dataDir: string): Disposable {
   using onFailure = new DisposableStack();
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    const lock = onFailure.use(new Database(join(dataDir, LOCK_FILE)));
+    const lock = onFailure.use(new Database(join(dataDir, "lock")));
     lock.run("pragma journal_mode = off");
     lock.run("begin exclusive");
     return onFailure.move();

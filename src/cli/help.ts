@@ -4,6 +4,8 @@ const COMMANDS = `Usage: finds <command>
 
 Commands:
   serve [--api-only]   Serve the API and the web app
+  backup [folder]      Copy the database and files to a new folder; the server may be running
+  restore <folder>     Bring a backup back, and set the present data aside; stop the server first
   --help, --version`;
 
 export function helpText(): string {

@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import { join, resolve } from "node:path";
+import { hasUnfinishedRestore } from "../backup/restore";
 import type { Settings } from "../env";
 import { startServer } from "../serve";
 import { lockDataFolder } from "./dataLock";
@@ -29,6 +30,9 @@ export async function serveUntilStopped(
   }
   const stopping = stopRequested();
   using _lock = lockDataFolder(settings.DATA_DIR);
+  if (hasUnfinishedRestore(settings.DATA_DIR)) {
+    throw new Error('DATA_DIR: A restore was interrupted. Run "finds restore" again.');
+  }
   const server = await startServer(settings, { webFolder }).catch((error: unknown) => {
     throw listenFailure(error, settings);
   });
