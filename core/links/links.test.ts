@@ -40,8 +40,8 @@ describe("parseTypedUrl", () => {
     expect(parseTypedUrl(typed)).toEqual({ ok: false, message: expect.stringContaining(message) });
   });
 
-  test("whatever it accepts is storable and already tidy", () => {
-    fc.assert(
+  test("whatever it accepts is storable and already tidy", async () => {
+    await fc.assert(
       fc.property(anyText, (typed) => {
         const reading = parseTypedUrl(typed);
         if (!reading.ok) return;
@@ -81,8 +81,8 @@ describe("splitSharedText", () => {
     (url) => expect(splitSharedText(url).url).toBe(url),
   );
 
-  test("any text gives a storable link or none", () => {
-    fc.assert(
+  test("any text gives a storable link or none", async () => {
+    await fc.assert(
       fc.property(anyText, (shared) => {
         const { url, prose } = splitSharedText(shared);
         return url === null ? prose === shared.trim() : webUrl.safeParse(url).success;
@@ -108,8 +108,8 @@ describe("pageKey", () => {
     ["https://example.com/a?si=1", "https://example.com/a?si=2"],
   ])("%p is not %p", (a, b) => expect(pageKey(a)).not.toBe(pageKey(b)));
 
-  test("tracking never changes a key", () => {
-    fc.assert(
+  test("tracking never changes a key", async () => {
+    await fc.assert(
       fc.property(fc.webUrl({ withQueryParameters: true }), (url) => {
         expect(pageKey(`${url}${url.includes("?") ? "&" : "?"}utm_medium=mail`)).toBe(pageKey(url));
       }),

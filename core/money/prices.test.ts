@@ -67,9 +67,9 @@ describe("parsePrice", () => {
     });
   });
 
-  test("reads back the editable text of any amount", () => {
+  test("reads back the editable text of any amount", async () => {
     const amounts = fc.oneof(fc.nat(2_000_000), fc.integer({ min: 0, max: LIMITS.priceMinor }));
-    fc.assert(
+    await fc.assert(
       fc.property(amounts, fc.constantFrom(...codes()), (priceMinor, currency) => {
         const reading = parsePrice(editableAmount(priceMinor, currency), currency);
         expect(reading).toEqual({ ok: true, price: { priceMinor, currency } });
@@ -78,10 +78,10 @@ describe("parsePrice", () => {
     );
   });
 
-  test("never misreads a price as a locale writes it", () => {
+  test("never misreads a price as a locale writes it", async () => {
     const locales = fc.constantFrom("en-US", "de-DE", "fr-FR", "de-CH", "en-IN", "pt-BR", "sv-SE");
     const currencies = fc.constantFrom("EUR", "USD", "GBP", "JPY", "CHF", "SEK", "HUF");
-    fc.assert(
+    await fc.assert(
       fc.property(fc.nat(), currencies, locales, (priceMinor, currency, locale) => {
         const reading = parsePrice(formatPrice(priceMinor, currency, locale), currency);
         if (reading.ok) expect(reading.price).toEqual({ priceMinor, currency });
@@ -91,10 +91,10 @@ describe("parsePrice", () => {
     );
   });
 
-  test("gives a storable price or a message for any text", () => {
+  test("gives a storable price or a message for any text", async () => {
     const unit = fc.constantFrom(..."0 1 9 000 . , ' - € $ kr EUR e \u00A0".split(" "), " ");
     const texts = fc.oneof(fc.string({ unit }), fc.string({ unit: "binary" }));
-    fc.assert(
+    await fc.assert(
       fc.property(texts, (written) => {
         const reading = parsePrice(written, "EUR");
         if (!reading.ok) return reading.message.length > 0;

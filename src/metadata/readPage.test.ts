@@ -158,7 +158,7 @@ test.each([
   [shopPage("<p>Brand</p><ul><li>Acme</li><li>Glow</li></ul>"), null],
 ])("brand %#", (html, brand) => expect(read(html).brand).toBe(brand));
 
-test("whatever a page says fits a find", () => {
+test("whatever a page says fits a find", async () => {
   const keys = fc.constantFrom("price", "priceCurrency", "name", "url", "offers", "@id");
   const scalar = fc.oneof(
     fc.constantFrom("EUR", "1e30", "-1", "9".repeat(30), "🙂".repeat(300), "\0", "\uD800"),
@@ -166,7 +166,7 @@ test("whatever a page says fits a find", () => {
   );
   const value = fc.oneof(scalar, fc.dictionary(keys, scalar));
   const fields = fc.record({ name: value, brand: value, image: value, offers: value });
-  fc.assert(
+  await fc.assert(
     fc.property(fields, (stated) => {
       const metadata = read(product(stated));
       expect(findFields.parse({ type: "link", ...metadata }).title).toBe(metadata.title);
