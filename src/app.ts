@@ -16,6 +16,7 @@ import { authRoutes } from "./routes/auth";
 import { healthRoutes } from "./routes/health";
 import { inviteRoutes } from "./routes/invites";
 import { metaRoutes } from "./routes/meta";
+import { searchRoutes } from "./routes/search";
 import { socketRoutes } from "./routes/socket";
 import { syncRoutes } from "./routes/sync";
 import { serveWebApp } from "./web/webApp";
@@ -24,7 +25,13 @@ type Routes = (parts: Parts) => Hono<AppEnv>;
 
 const OPEN_TO_VISITORS: Routes[] = [healthRoutes, authRoutes, socketRoutes];
 
-const SIGNED_IN_ONLY: Routes[] = [accountRoutes, inviteRoutes, syncRoutes, metaRoutes];
+const SIGNED_IN_ONLY: Routes[] = [
+  accountRoutes,
+  inviteRoutes,
+  syncRoutes,
+  metaRoutes,
+  searchRoutes,
+];
 
 export function createApp(parts: Parts): Hono<AppEnv> {
   const app = new Hono<AppEnv>();
