@@ -1,0 +1,73 @@
+import type { DeviceDb } from "../../device/schema";
+import { readSetting, writeSetting } from "../../device/settings";
+import type { DeviceStore } from "../../device/store";
+import { Refusal } from "../../refusal";
+import type { SearchState } from "./filters";
+import { printSearch } from "./print";
+
+export const HISTORY_LIMITS = { recent: 6, saved: 100 } as const;
+
+export interface KeptSearch {
+  state: SearchState;
+  saved: boolean;
+  usedAt: number;
+}
+
+const PREFIX = "search:";
+const keyOf = (state: SearchState): string => PREFIX + printSearch(state);
+
+/** Newest first. */
+export async function keptSearches(db: DeviceDb): Promise<KeptSearch[]> {
+  const rows = await db
+    .selectFrom("settings")
+    .select("json")
+    .where("key", "like", `${PREFIX}%`)
+    .execute();
+  return rows.map(({ json }) => JSON.parse(json) as KeptSearch).sort((a, b) => b.usedAt - a.usedAt);
+}
+
+/** The group that a search is about, with which it is purged. */
+async function groupNamedBy(db: DeviceDb, { filters }: SearchState): Promise<string | null> {
+  for (const filter of filters) {
+    if (filter.field === "groupIds") return filter.value;
+    if (filter.field !== "collectionIds") continue;
+    const collection = await db
+      .selectFrom("collections")
+      .select("groupId")
+      .where("id", "=", filter.value)
+      .executeTakeFirst();
+    if (collection) return collection.groupId;
+  }
+  return null;
+}
+
+async function forget(db: DeviceDb, states: readonly SearchState[]): Promise<void> {
+  await db.deleteFrom("settings").where("key", "in", states.map(keyOf)).execute();
+}
+
+/** Puts a search at the top of the recent ones, and saves or unsaves it when `saved` is given. */
+export function keepSearch(store: DeviceStore, state: SearchState, saved?: boolean): Promise<void> {
+  return store.write(async ({ tx, now, topics }) => {
+    const before = await readSetting<KeptSearch>(tx, keyOf(state));
+    const kept = { state, saved: saved ?? before?.saved ?? false, usedAt: now };
+    await writeSetting(tx, keyOf(state), kept, await groupNamedBy(tx, state));
+
+    const all = await keptSearches(tx);
+    const recent = all.filter((search) => !search.saved).map((search) => search.state);
+    if (all.length - recent.length > HISTORY_LIMITS.saved) {
+      throw new Refusal(
+        "limit",
+        `You can save ${HISTORY_LIMITS.saved} searches. Remove one first.`,
+      );
+    }
+    await forget(tx, recent.slice(HISTORY_LIMITS.recent));
+    topics.add("settings");
+  });
+}
+
+export function forgetSearches(store: DeviceStore, states: readonly SearchState[]): Promise<void> {
+  return store.write(async ({ tx, topics }) => {
+    await forget(tx, states);
+    topics.add("settings");
+  });
+}
