@@ -1,0 +1,55 @@
+import { matchSavedPlaces, savedPlaces } from "@finds/core/device/reads/savedPlaces";
+import type { SavedPlace } from "@finds/core/device/reads/savedPlaces";
+import { placeKey } from "@finds/core/places/gazetteer";
+import type { Town } from "@finds/core/places/gazetteer";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useDevice } from "@/context/device";
+import { useLocalQuery } from "@/hooks/useLocalQuery";
+import { townsOnDevice, townsOnServer } from "./lookUpPlace";
+
+const SERVER_PAUSE_MS = 250;
+const MOST_SAVED = 5;
+
+export interface PlaceMatches {
+  saved: SavedPlace[];
+  towns: Town[];
+  isLooking: boolean;
+}
+
+/** The device's towns show at once. The server's, which include villages, follow them. */
+export function usePlaceMatches(typed: string): PlaceMatches {
+  const { api } = useDevice();
+  const name = placeKey(typed) ? typed.trim() : "";
+  const [paused, setPaused] = useState("");
+  useEffect(() => {
+    const timer = setTimeout(() => setPaused(name), SERVER_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [name]);
+
+  const saved = useLocalQuery(["savedPlaces"], ["finds", "events", "groups"], savedPlaces);
+  const near = useQuery({
+    queryKey: ["towns", "device", name],
+    queryFn: () => townsOnDevice(name),
+    networkMode: "always",
+    placeholderData: keepPreviousData,
+  });
+  const far = useQuery({
+    queryKey: ["towns", "server", name],
+    queryFn: ({ signal }) => townsOnServer(api, name, signal),
+    enabled: name !== "" && name === paused,
+    staleTime: Infinity,
+    retry: false,
+    meta: { persist: true },
+  });
+
+  // Rows already on screen stay where they are, so that none moves from under a thumb.
+  const shown = near.data ?? [];
+  const isNew = (town: Town): boolean =>
+    !shown.some(({ lat, lng }) => lat === town.lat && lng === town.lng);
+  return {
+    saved: matchSavedPlaces(saved.data ?? [], name).slice(0, MOST_SAVED),
+    towns: [...shown, ...(far.data ?? []).filter(isNew)],
+    isLooking: near.isFetching || far.isFetching || name !== paused,
+  };
+}
