@@ -3,6 +3,7 @@ import * as fc from "fast-check";
 import { webUrl } from "../records/fields";
 import { readableDomain } from "./readableDomain";
 import { pageKey } from "./samePage";
+import { parseServerAddress } from "./serverAddress";
 import { splitSharedText } from "./sharedText";
 import { parseTypedUrl } from "./typedUrl";
 
@@ -124,3 +125,12 @@ test.each([
   ["xn--pple-43d.com", "xn--pple-43d.com"],
   ["xn--!.com", "xn--!.com"],
 ])("readableDomain shows %p as %p", (domain, shown) => expect(readableDomain(domain)).toBe(shown));
+
+test.each([
+  [" Finds.Example.org/ ", "https://finds.example.org"],
+  ["https://finds.example.org/join/ABCD2345", "https://finds.example.org"],
+  ["192.168.1.20:8080", "http://192.168.1.20:8080"],
+  ["https://localhost:8443", "https://localhost:8443"],
+])("the server typed as %p is %p", (typed, url) => {
+  expect(parseServerAddress(typed)).toEqual({ ok: true, url });
+});
