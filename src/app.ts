@@ -13,9 +13,11 @@ import { requireSession } from "./middleware/session";
 import type { AppEnv, Parts } from "./parts";
 import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
+import { fileRoutes } from "./routes/files";
 import { healthRoutes } from "./routes/health";
 import { inviteRoutes } from "./routes/invites";
 import { metaRoutes } from "./routes/meta";
+import { savingRoutes } from "./routes/saving";
 import { searchRoutes } from "./routes/search";
 import { socketRoutes } from "./routes/socket";
 import { syncRoutes } from "./routes/sync";
@@ -31,6 +33,8 @@ const SIGNED_IN_ONLY: Routes[] = [
   syncRoutes,
   metaRoutes,
   searchRoutes,
+  fileRoutes,
+  savingRoutes,
 ];
 
 export function createApp(parts: Parts): Hono<AppEnv> {

@@ -9,6 +9,8 @@ import type { IdTokenChecker, Provider } from "./auth/providers";
 import type { Session } from "./auth/sessions";
 import type { Identity } from "./db/accountTables";
 import type { Settings } from "./env";
+import type { FileStore } from "./files/fileStore";
+import { folderStore } from "./files/folderStore";
 import { createRateLimiter } from "./middleware/rateLimiter";
 import type { RateLimiter } from "./middleware/rateLimiter";
 import type { Socket } from "./realtime/connections";
@@ -23,6 +25,7 @@ export interface Replaceable {
   log: Logger;
   limiter: RateLimiter;
   courier: Courier;
+  files: FileStore;
   providerKeyUrls: Record<Provider, string>;
   /** The built web app. Without it only the API is served. */
   webFolder: string | null;
@@ -64,6 +67,7 @@ export function assembleParts(
     ledger: createLedger({ db, signals, now }),
     limiter: given.limiter ?? createRateLimiter(now),
     courier: given.courier ?? createCourier(settings, publicUrl, log),
+    files: given.files ?? folderStore(settings.DATA_DIR),
     checkIdToken: createIdTokenChecker(settings, providerKeyUrls, now),
     webFolder: given.webFolder ?? null,
     demoIdentity: given.demoIdentity ?? null,

@@ -3,6 +3,7 @@ import { createApp } from "./app";
 import { startChores } from "./chores";
 import { databasePath, IN_MEMORY, openDatabase } from "./db/open";
 import type { Settings } from "./env";
+import { startFileSweeper } from "./files/sweeper";
 import { assembleParts } from "./parts";
 import type { Parts, Replaceable } from "./parts";
 import type { Socket } from "./realtime/connections";
@@ -65,13 +66,14 @@ export async function startServer(
   const app = createApp(parts);
   const sockets = createSockets(parts);
   const stopChores = startChores(parts);
+  const stopSweeper = startFileSweeper(parts);
   onFailure.move();
 
   async function shutDown(): Promise<void> {
     const deadline = setTimeout(() => void server.stop(true), GRACE_MS);
     await Promise.all([server.stop(), sockets.closeAll()]);
     clearTimeout(deadline);
-    await stopChores();
+    await Promise.all([stopChores(), stopSweeper()]);
     await db.destroy();
   }
   let stopping: Promise<void> | undefined;

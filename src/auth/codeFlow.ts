@@ -27,7 +27,11 @@ export async function sendCode(
   limiter.take(CODES_PER_DESTINATION, to.subject);
   const { code, linkToken, expiresAt } = await issueCode(db, to, now());
   // No request carries a fragment, so a mail scanner that fetches the link can't use it up.
-  await courier({ to, code, link: `${publicUrl}/sign-in#token=${linkToken}` });
+  const link = `${publicUrl}/sign-in#token=${linkToken}`;
+  await courier({ to, code, link }).catch((error: unknown) => {
+    limiter.giveBack(CODES_PER_DESTINATION, to.subject);
+    throw error;
+  });
   return { sentTo: to.subject, printed: isPrinted(settings, to.kind), expiresAt };
 }
 

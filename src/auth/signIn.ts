@@ -53,7 +53,8 @@ export async function signIn(
     const time = now();
     const known = await userWith(tx, request.identities);
     const user = known ?? (await createUser(entry, request, time));
-    await attachIdentities(tx, user.id, request.identities);
+    // An account keeps the address that it began with, and gains none from a provider later.
+    await attachIdentities(tx, user.id, request.identities.slice(0, known ? 1 : undefined));
 
     const displaced = (await devicesOf(tx, user.id))
       .slice(DEVICES_PER_PERSON - 1)

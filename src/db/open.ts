@@ -11,7 +11,7 @@ import { createAccountTables } from "./migrations/002-accounts";
 
 export const IN_MEMORY = ":memory:";
 
-const serverMigrations: Migrations = {
+export const serverMigrations: Migrations = {
   ...sharedMigrations,
   "server/001-sync": createSyncTables,
   "server/002-accounts": createAccountTables,

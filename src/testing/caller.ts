@@ -37,7 +37,7 @@ export interface Callers {
   signIn(name: string, platform?: Platform): Promise<Person>;
 }
 
-function caller(send: Send, sessionToken?: string): Caller {
+export function caller(send: Send, sessionToken?: string): Caller {
   const call: Caller["call"] = async (method, path, body, headers) => {
     const isJson = body !== undefined && !(body instanceof FormData);
     return send(path, {
