@@ -90,15 +90,23 @@ export async function syncAll(...devices: TestDevice[]): Promise<void> {
   for (const device of [...devices, ...devices]) await device.sync();
 }
 
-/** The owner invites, and the other device joins and pulls. */
+export async function acceptInvite(
+  owner: TestDevice,
+  groupId: string,
+  joiner: TestDevice,
+): Promise<void> {
+  const post = { method: "POST" } as const;
+  const { code } = await owner.api.call<{ code: string }>(`/groups/${groupId}/invites`, post);
+  await joiner.api.call(`/invites/${code}/join`, post);
+}
+
+/** The owner pushes and invites, and the other device joins and pulls. */
 export async function joinGroup(
   owner: TestDevice,
   groupId: string,
   joiner: TestDevice,
 ): Promise<void> {
   await owner.sync();
-  const post = { method: "POST" } as const;
-  const { code } = await owner.api.call<{ code: string }>(`/groups/${groupId}/invites`, post);
-  await joiner.api.call(`/invites/${code}/join`, post);
+  await acceptInvite(owner, groupId, joiner);
   await joiner.sync();
 }

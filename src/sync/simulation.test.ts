@@ -1,0 +1,72 @@
+import { expect, test } from "bun:test";
+import type { PullReply } from "@finds/core/api/shapes";
+import type { Change } from "@finds/core/records/types";
+import fc from "fast-check";
+import { histories, play, settleDown } from "./testing/simulation/history";
+import type { Step } from "./testing/simulation/history";
+import { expectConsistent } from "./testing/simulation/invariants";
+import { World } from "./testing/simulation/world";
+import type { Sabotage } from "./testing/simulation/world";
+
+const HISTORIES = Number(process.env.HISTORIES ?? 60);
+const seed = Number(process.env.SEED ?? 1);
+const NO_TIME_LIMIT = 0;
+
+const endsConsistent = (sabotage?: Sabotage) => async (steps: Step[]) => {
+  const world = new World();
+  try {
+    await world.start(sabotage);
+    await play(world, steps);
+    await settleDown(world);
+    await expectConsistent(world);
+  } finally {
+    await world.stop();
+  }
+};
+
+test.each(["memberships", "restores"] as const)(
+  "six devices end up agreeing with the server, through faults and %s",
+  (kind) =>
+    fc.assert(fc.property(histories(kind), endsConsistent()), { seed, numRuns: HISTORIES / 2 }),
+  NO_TIME_LIMIT,
+);
+
+const rewritingPulls =
+  (rewrite: (page: PullReply) => void): Sabotage =>
+  (serve) =>
+  async (url, init) => {
+    const response = await serve(url, init);
+    if (!url.includes("/sync/pull")) return response;
+    const page = (await response.json()) as PullReply;
+    rewrite(page);
+    return Response.json(page);
+  };
+
+const acknowledgingUnstoredFinds: Sabotage = (serve) => async (url, init) => {
+  if (!url.endsWith("/sync/push")) return serve(url, init);
+  const { changes } = JSON.parse(init?.body as string) as { changes: Change[] };
+  if (!changes.every(({ table }) => table === "finds")) return serve(url, init);
+  const reply = await serve(url, { ...init, body: JSON.stringify({ changes: [] }) });
+  const results = changes.map(({ record }) => ({ status: "ok", record }));
+  return Response.json({ ...((await reply.json()) as object), results });
+};
+
+test.each<[string, Sabotage, RegExp]>([
+  [
+    "revoked groups go unmentioned",
+    rewritingPulls((page) => (page.revokedGroupIds = [])),
+    /a device's/,
+  ],
+  [
+    "deletes aren't pulled",
+    rewritingPulls(
+      ({ changes }) => (changes.finds = changes.finds.filter((find) => !find.deleted)),
+    ),
+    /a device's rows/,
+  ],
+  ["a write is acknowledged but not stored", acknowledgingUnstoredFinds, /an acknowledged write/],
+])("the simulation fails when %s", async (_rule, sabotage, complaint) => {
+  const property = fc.property(histories("memberships"), endsConsistent(sabotage));
+  const { errorInstance } = await fc.check(property, { seed: 1, numRuns: 200, endOnFailure: true });
+  expect(String(errorInstance)).toMatch(complaint);
+});

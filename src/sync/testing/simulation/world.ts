@@ -1,0 +1,131 @@
+import { Database } from "bun:sqlite";
+import type { Fetch } from "@finds/core/api/http";
+import type { PushReply, PushResult } from "@finds/core/api/shapes";
+import type { Db, SharedTables } from "@finds/core/db/schema";
+import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
+import { createGroup } from "@finds/core/device/actions/groups";
+import type { Change, Group } from "@finds/core/records/types";
+import { manualClock } from "@finds/core/testing/manualClock";
+import { createApp } from "../../../app";
+import { prepareDatabase } from "../../../db/open";
+import { readSettings } from "../../../env";
+import { noRateLimits } from "../../../middleware/rateLimiter";
+import { assembleParts } from "../../../parts";
+import type { Parts } from "../../../parts";
+import { callers } from "../../../testing/caller";
+import { renewEpoch } from "../../epoch";
+import { acceptInvite, joinGroup, openTestDevice, withoutTimers } from "../testDevice";
+import type { TestDevice } from "../testDevice";
+
+export const PEOPLE = ["Ana", "Ben", "Cleo"];
+export const DEVICES = 2 * PEOPLE.length;
+
+export interface SimulatedDevice extends TestDevice {
+  skewMs: number;
+  /** Lets a delayed request or reply go on, and waits for that sync to end. */
+  release?: () => Promise<void>;
+}
+
+/** Breaks a rule on purpose, to show that the simulation notices. */
+export type Sabotage = (serve: Fetch) => Fetch;
+
+/** The real server and six real devices, with a diary of what was promised to whom. */
+export class World {
+  readonly clock = manualClock();
+  readonly devices: SimulatedDevice[] = [];
+  readonly acknowledged: { sent: Change; result: PushResult; at: number }[] = [];
+  /** Finds, chat messages and events that a person saw saved. */
+  readonly created: { change: Change; userId: string }[] = [];
+  readonly deletedIds = new Set<string>();
+  /** As "userId groupId": their unsent work there may rightly be lost. */
+  readonly ousted = new Set<string>();
+  /** Requests that the network may deliver a second time. */
+  readonly echoes: (() => Promise<Response>)[] = [];
+  firstGroupId = "";
+  private sqlite = new Database(":memory:");
+  private backup!: Uint8Array;
+  private parts!: Parts;
+  private serve!: Fetch;
+  private ids = 0;
+
+  get db(): Db {
+    return this.parts.db;
+  }
+
+  async start(sabotage: Sabotage = (serve) => serve): Promise<void> {
+    await this.openServer();
+    const fetch = this.witnessing(sabotage((url, init) => this.serve(url, init)));
+    const server = { url: this.parts.publicUrl, fetch };
+    const people = callers(this.parts, (path, init) => fetch(server.url + path, init));
+    for (const name of [...PEOPLE, ...PEOPLE]) {
+      const index = this.devices.length;
+      const clock = withoutTimers(() => this.clock.now() + (this.devices[index]?.skewMs ?? 0));
+      const device = await openTestDevice(server, await people.signIn(name), {
+        clock,
+        newId: () => this.newId(),
+      });
+      this.devices.push(Object.assign(device, { skewMs: 0 }));
+    }
+    const [ana, ben, cleo] = this.devices as TestDevice[] as [TestDevice, TestDevice, TestDevice];
+    this.firstGroupId = (await createGroup(ana.store, "Trip")).id;
+    await joinGroup(ana, this.firstGroupId, ben);
+    await joinGroup(ana, this.firstGroupId, cleo);
+    for (const device of this.devices) await device.sync();
+    this.takeBackup();
+  }
+
+  async join(group: Group, joiner: TestDevice): Promise<void> {
+    const owner = this.devices.find(({ store }) => store.userId === group.ownerId);
+    if (owner) await acceptInvite(owner, group.id, joiner);
+  }
+
+  takeBackup(): void {
+    this.backup = this.sqlite.serialize();
+  }
+
+  async restoreBackup(): Promise<void> {
+    await this.db.destroy();
+    this.sqlite = Database.deserialize(this.backup);
+    await this.openServer();
+    await renewEpoch(this.db);
+  }
+
+  async stop(): Promise<void> {
+    for (const { store } of this.devices) await store.close();
+    await this.db.destroy();
+  }
+
+  /** Scattered but repeatable, so that a history can be shrunk. */
+  private newId(): string {
+    const scattered = (Math.imul(++this.ids, 0x9e3779b1) >>> 0).toString(16).padStart(8, "0");
+    return `${scattered}-0000-4000-8000-000000000000`;
+  }
+
+  private async openServer(): Promise<void> {
+    const db = openSqlite<SharedTables>(synchronousConnection(this.sqlite));
+    await prepareDatabase(db);
+    this.parts = assembleParts({
+      db,
+      settings: readSettings({ LOG_LEVEL: "error" }),
+      publicUrl: "http://finds.test",
+      now: () => this.clock.now(),
+      limiter: noRateLimits,
+    });
+    const app = createApp(this.parts);
+    this.serve = async (url, init) => app.request(url, init, {});
+  }
+
+  private witnessing(serve: Fetch): Fetch {
+    return async (url, init) => {
+      const response = await serve(url, init);
+      if (response.status >= 500) throw new Error(`The server failed on ${url}`);
+      if (!url.endsWith("/sync/push")) return response;
+      const { changes } = JSON.parse(init?.body as string) as { changes: Change[] };
+      const { results, serverTime: at } = (await response.clone().json()) as PushReply;
+      changes.forEach((sent, index) =>
+        this.acknowledged.push({ sent, result: results[index]!, at }),
+      );
+      return response;
+    };
+  }
+}
