@@ -11,7 +11,7 @@ import { listNotices } from "@finds/core/device/notices";
 import { countPending } from "@finds/core/device/outbox";
 import { TABLE_NAMES } from "@finds/core/records/tables";
 import type { Change } from "@finds/core/records/types";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { decodeCursor, encodeCursor } from "./cursor";
 import { allRecords, sharedGroup, titlesOn } from "./testing/sharedGroup";
 import { joinGroup, offline, online, syncAll } from "./testing/testDevice";

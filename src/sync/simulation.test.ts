@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 import type { PullReply } from "@finds/core/api/shapes";
 import type { Change } from "@finds/core/records/types";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { histories, play, settleDown } from "./testing/simulation/history";
 import type { Step } from "./testing/simulation/history";
 import { expectConsistent } from "./testing/simulation/invariants";
@@ -67,6 +67,8 @@ test.each<[string, Sabotage, RegExp]>([
   ["a write is acknowledged but not stored", acknowledgingUnstoredFinds, /an acknowledged write/],
 ])("the simulation fails when %s", async (_rule, sabotage, complaint) => {
   const property = fc.property(histories("memberships"), endsConsistent(sabotage));
-  const { errorInstance } = await fc.check(property, { seed: 1, numRuns: 200, endOnFailure: true });
-  expect(String(errorInstance)).toMatch(complaint);
+  const failure = await fc
+    .assert(property, { seed: 1, numRuns: 200, endOnFailure: true })
+    .catch((error: Error) => error.cause);
+  expect(String(failure)).toMatch(complaint);
 });

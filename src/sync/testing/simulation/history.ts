@@ -1,5 +1,5 @@
 import { Refusal } from "@finds/core/refusal";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { allRecords } from "../sharedGroup";
 import { offline, online } from "../testDevice";
 import { chooser, CONTENT_ACTIONS, MEMBERSHIP_ACTIONS } from "./actions";
@@ -90,6 +90,7 @@ async function sync(
   skip: number,
 ): Promise<void> {
   await device.release?.();
+  if (!(await device.sessions.read())) await world.signInAgain(device);
   const [held, released] = [Promise.withResolvers<void>(), Promise.withResolvers<void>()];
   const hold = (): Promise<void> => (held.resolve(), released.promise);
   device.link = async (url, deliver) => {
@@ -104,7 +105,8 @@ async function sync(
   };
   const { syncer } = device;
   const ended = syncer.sync().then(() => {
-    if (syncer.status.problem) throw new Error(`Sync failed: ${syncer.status.problem}`);
+    if (syncer.status.problem && syncer === device.syncer)
+      throw new Error(`Sync failed: ${syncer.status.problem}`);
   });
   device.release = () => (released.resolve(), ended);
   await Promise.race([ended, held.promise]);
@@ -132,6 +134,10 @@ export async function settleDown(world: World): Promise<void> {
   for (const device of world.devices) await device.release?.();
   for (let pushed = -1, rounds = 0; pushed !== world.acknowledged.length && rounds < 10; rounds++) {
     pushed = world.acknowledged.length;
-    for (const device of world.devices) await device.sync();
+    for (const device of world.devices) {
+      if (await device.syncer.sync()) continue;
+      if (!(await device.sessions.read())) await world.signInAgain(device);
+      await device.sync();
+    }
   }
 }

@@ -54,8 +54,13 @@ async function expectSameSearches(server: Db, { store }: TestDevice): Promise<vo
 }
 
 async function expectAcknowledgedKept({ db, acknowledged, deletedIds }: World): Promise<void> {
+  const seen = new Set<string>();
   for (const { sent, result, at } of acknowledged) {
     if (result.status !== "ok" || deletedIds.has(groupIdOf(sent) ?? "")) continue;
+    // A stamp from the future counts from when the write first arrived, not from its retry.
+    const write = `${sent.table} ${sent.record.id} ${sent.record.updatedAt} ${sent.record.deleted}`;
+    if (seen.has(write)) continue;
+    seen.add(write);
     const stored = await storedVersion(db, sent.table, sent.record.id);
     const isKept =
       stored?.deleted ||

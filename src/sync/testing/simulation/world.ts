@@ -1,18 +1,21 @@
 import { Database } from "bun:sqlite";
+import { sessionFrom } from "@finds/core/api/client";
 import type { Fetch } from "@finds/core/api/http";
 import type { PushReply, PushResult } from "@finds/core/api/shapes";
+import { migrate } from "@finds/core/db/migrate";
 import type { Db, SharedTables } from "@finds/core/db/schema";
 import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
 import { createGroup } from "@finds/core/device/actions/groups";
 import type { Change, Group } from "@finds/core/records/types";
 import { manualClock } from "@finds/core/testing/manualClock";
 import { createApp } from "../../../app";
-import { prepareDatabase } from "../../../db/open";
+import { serverMigrations } from "../../../db/open";
 import { readSettings } from "../../../env";
 import { noRateLimits } from "../../../middleware/rateLimiter";
 import { assembleParts } from "../../../parts";
 import type { Parts } from "../../../parts";
 import { callers } from "../../../testing/caller";
+import type { Person } from "../../../testing/caller";
 import { renewEpoch } from "../../epoch";
 import { acceptInvite, joinGroup, openTestDevice, withoutTimers } from "../testDevice";
 import type { TestDevice } from "../testDevice";
@@ -29,7 +32,7 @@ export interface SimulatedDevice extends TestDevice {
 /** Breaks a rule on purpose, to show that the simulation notices. */
 export type Sabotage = (serve: Fetch) => Fetch;
 
-/** The real server and six real devices, with a diary of what was promised to whom. */
+/** The real server and six real devices, with a log of what was promised to whom. */
 export class World {
   readonly clock = manualClock();
   readonly devices: SimulatedDevice[] = [];
@@ -56,11 +59,10 @@ export class World {
     await this.openServer();
     const fetch = this.witnessing(sabotage((url, init) => this.serve(url, init)));
     const server = { url: this.parts.publicUrl, fetch };
-    const people = callers(this.parts, (path, init) => fetch(server.url + path, init));
     for (const name of [...PEOPLE, ...PEOPLE]) {
       const index = this.devices.length;
       const clock = withoutTimers(() => this.clock.now() + (this.devices[index]?.skewMs ?? 0));
-      const device = await openTestDevice(server, await people.signIn(name), {
+      const device = await openTestDevice(server, await this.signIn(name), {
         clock,
         newId: () => this.newId(),
       });
@@ -79,6 +81,14 @@ export class World {
     if (owner) await acceptInvite(owner, group.id, joiner);
   }
 
+  /** A restore forgets tokens that are newer than the backup. The device keeps its data. */
+  async signInAgain(device: TestDevice): Promise<void> {
+    const name = PEOPLE[this.devices.indexOf(device as SimulatedDevice) % PEOPLE.length]!;
+    const { session } = await this.signIn(name);
+    await device.sessions.write(sessionFrom(session, device.api.server.clock.now()));
+    await device.restart();
+  }
+
   takeBackup(): void {
     this.backup = this.sqlite.serialize();
   }
@@ -95,6 +105,10 @@ export class World {
     await this.db.destroy();
   }
 
+  private signIn(name: string): Promise<Person> {
+    return callers(this.parts, this.serve).signIn(name);
+  }
+
   /** Scattered but repeatable, so that a history can be shrunk. */
   private newId(): string {
     const scattered = (Math.imul(++this.ids, 0x9e3779b1) >>> 0).toString(16).padStart(8, "0");
@@ -103,7 +117,7 @@ export class World {
 
   private async openServer(): Promise<void> {
     const db = openSqlite<SharedTables>(synchronousConnection(this.sqlite));
-    await prepareDatabase(db);
+    await migrate(db, serverMigrations);
     this.parts = assembleParts({
       db,
       settings: readSettings({ LOG_LEVEL: "error" }),
@@ -119,7 +133,7 @@ export class World {
     return async (url, init) => {
       const response = await serve(url, init);
       if (response.status >= 500) throw new Error(`The server failed on ${url}`);
-      if (!url.endsWith("/sync/push")) return response;
+      if (!url.endsWith("/sync/push") || !response.ok) return response;
       const { changes } = JSON.parse(init?.body as string) as { changes: Change[] };
       const { results, serverTime: at } = (await response.clone().json()) as PushReply;
       changes.forEach((sent, index) =>
