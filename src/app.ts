@@ -17,6 +17,7 @@ import { fileRoutes } from "./routes/files";
 import { healthRoutes } from "./routes/health";
 import { inviteRoutes } from "./routes/invites";
 import { metaRoutes } from "./routes/meta";
+import { placeRoutes } from "./routes/places";
 import { savingRoutes } from "./routes/saving";
 import { searchRoutes } from "./routes/search";
 import { socketRoutes } from "./routes/socket";
@@ -35,6 +36,7 @@ const SIGNED_IN_ONLY: Routes[] = [
   searchRoutes,
   fileRoutes,
   savingRoutes,
+  placeRoutes,
 ];
 
 export function createApp(parts: Parts): Hono<AppEnv> {
