@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { pushResultShape } from "./shapes";
+import { errorShape, pushResultShape } from "./shapes";
 
 export const SOCKET_PATH = "/socket";
 
@@ -22,6 +22,8 @@ export const serverMessageShape = z.discriminatedUnion("type", [
     result: pushResultShape,
     epoch: z.string(),
   }),
+  /** A malformed message or a fault on the server. Unlike a rejection, it is worth a retry. */
+  z.object({ type: z.literal("error"), id: z.string().optional(), error: errorShape }),
   z.object({ type: z.literal("pong") }),
 ]);
 

@@ -6,6 +6,7 @@ import type { recordSchemas } from "../records/schemas";
 import type { Change, Records, TableName, Version } from "../records/types";
 import { Refusal } from "../refusal";
 import { authorise, roleOf } from "../rules/permissions";
+import type { Actor } from "../rules/permissions";
 import { settle } from "../rules/settle";
 import type { DeviceDb, Topic } from "./schema";
 import type { z } from "zod";
@@ -98,8 +99,9 @@ export class Draft {
   ): Promise<Records[Table]> {
     const { tx: db, userId: id } = this;
     const change = parseChange({ table, record });
-    await authorise({ id, db, roleIn: (groupId) => roleOf(db, id, groupId) }, change, stored);
-    const settled = await settle(db, change, stored);
+    const actor: Actor = { id, db, roleIn: (groupId) => roleOf(db, id, groupId) };
+    await authorise(actor, change, stored);
+    const settled = await settle(actor, change, stored);
     await this.writer.put<TableName>(table, [settled.record]);
     await this.queue([settled]);
     return settled.record as Records[Table];

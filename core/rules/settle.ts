@@ -4,6 +4,7 @@ import { fieldOf, groupIdOf, TABLES, tombstoneOf } from "../records/tables";
 import type { Change, Group, LiveChange, Membership, Version } from "../records/types";
 import { Refusal } from "../refusal";
 import { assertRoomForGroup, missingReference } from "./permissions";
+import type { Actor } from "./permissions";
 import { placeCollection } from "./placement";
 
 /** It shares the group's id, so that a device offline and the server make the same record. */
@@ -20,7 +21,7 @@ export function ownerMembership(group: Group): Membership {
 }
 
 /** Throws if a record that the change belongs to is unknown or in another group. */
-export async function hasDeletedParent(db: Db, change: Change): Promise<boolean> {
+async function hasDeletedParent(db: Db, change: Change): Promise<boolean> {
   let deleted = false;
   for (const [field, table] of Object.entries(TABLES[change.table].parents ?? {})) {
     const id = fieldOf(change.record, field);
@@ -33,7 +34,7 @@ export async function hasDeletedParent(db: Db, change: Change): Promise<boolean>
 }
 
 async function withDerivedFields(
-  db: Db,
+  { db, id: actorId }: Actor,
   { table, record }: LiveChange,
   stored: Version | null,
 ): Promise<Version> {
@@ -55,7 +56,9 @@ async function withDerivedFields(
       const file = record.fileId && (await storedVersion(db, "files", record.fileId));
       const isNewFile = record.fileId !== (stored && fieldOf(stored, "fileId"));
       if (file && isNewFile && file.groupId !== record.groupId) throw missingReference("fileId");
-      return record;
+      if (actorId === record.foundById) return record;
+      // Only the finder says where they stood; an owner's stale edit mustn't bring it back.
+      return { ...record, foundLat: kept("foundLat"), foundLng: kept("foundLng") };
     }
     case "files":
       return { ...record, uploadedAt: kept("uploadedAt") };
@@ -67,10 +70,17 @@ async function withDerivedFields(
 }
 
 /** The version to store for an authorised change, with its references checked. */
-export async function settle(db: Db, change: Change, stored: Version | null): Promise<Change> {
+export async function settle(
+  actor: Actor,
+  change: Change,
+  stored: Version | null,
+): Promise<Change> {
   const { table, record } = change;
-  if (!record.deleted && !(await hasDeletedParent(db, change))) {
-    return { table, record: await withDerivedFields(db, change as LiveChange, stored) } as Change;
+  if (!record.deleted && !(await hasDeletedParent(actor.db, change))) {
+    return {
+      table,
+      record: await withDerivedFields(actor, change as LiveChange, stored),
+    } as Change;
   }
   // A reaction or filing can go quietly with its find. What someone wrote is handed back.
   if (!record.deleted && table === "messages") {

@@ -128,8 +128,8 @@ export class LiveSocket implements MessageChannel {
       this.failures = 0;
     }
     if (message?.type === "ready" || message?.type === "changed") this.news.emit();
-    if (message?.type === "message.ack" && message.id === this.awaitedAck?.id) {
-      this.awaitedAck.settle(message);
+    if (message && "id" in message && message.id === this.awaitedAck?.id) {
+      this.awaitedAck?.settle(message.type === "message.ack" ? message : null);
     }
   }
 }

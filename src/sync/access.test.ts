@@ -106,6 +106,22 @@ describe("what a push may not do", () => {
     });
   });
 
+  test("say where another member stood", async () => {
+    await using group = await sharedGroup();
+    const find = await group.save(group.ben, "Ben's");
+    await group.ben.sync();
+    const edit = {
+      ...find,
+      title: "Edited",
+      foundLat: 1,
+      foundLng: 2,
+      updatedAt: find.updatedAt + 1,
+    };
+    expect(await pushOne(group.ana, "finds", edit)).toMatchObject({
+      record: { title: "Edited", foundLat: null, foundLng: null },
+    });
+  });
+
   test("file a find into another group's collection", async () => {
     await using group = await sharedGroup();
     const { ana, groupId } = group;

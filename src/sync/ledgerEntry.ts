@@ -98,8 +98,16 @@ export class LedgerEntry {
     await this.writer.put<TableName>("users", [change.record]);
     await this.streams.append(personalStream(id), "users", id);
     this.announce(null, id);
-    for (const { groupId } of await liveRecords(this.tx, "memberships", "userId", [id])) {
-      await this.sequence(groupId, change);
+    // Groups that the person has left still show their name on what they wrote.
+    const left = await syncTables(this.tx)
+      .selectFrom("revocations")
+      .select("groupId")
+      .where("userId", "=", id)
+      .execute();
+    const joined = await liveRecords(this.tx, "memberships", "userId", [id]);
+    const groupIds = [...left, ...joined].map(({ groupId }) => groupId);
+    for (const group of await liveRecords(this.tx, "groups", "id", groupIds)) {
+      await this.sequence(group.id, change);
     }
     return change;
   }

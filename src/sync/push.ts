@@ -39,7 +39,7 @@ async function apply(
   await authorise(actor, change, stored);
   if (stored && !(await beatsStored(tx, change, stored))) return stored;
 
-  const settled = await settle(tx, change, stored);
+  const settled = await settle(actor, change, stored);
   const { table, record } = await entry.record(await withHonestStamp(tx, settled, stored, now));
   if (table === "memberships" && stored && fieldOf(record, "userId") !== actor.id) {
     // The removed member may still hold an invite.
