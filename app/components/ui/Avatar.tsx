@@ -23,12 +23,20 @@ function toneOf(name: string): Tone {
   return AVATAR_TONES[sum % AVATAR_TONES.length] ?? "accent";
 }
 
-export function Avatar({ person, size = 36 }: { person: Person; size?: number }): ReactNode {
+interface AvatarProps {
+  person: Person;
+  size?: number;
+  /** Groups are tiles, so that they don't look like people. */
+  shape?: "disc" | "tile";
+}
+
+export function Avatar({ person, size = 36, shape }: AvatarProps): ReactNode {
   const { displayName, avatarUrl } = person;
+  const text = initials(displayName, size < 32 ? 1 : 2);
   return (
-    <Disc size={size} tone={toneOf(displayName)} text={initials(displayName, size < 32 ? 1 : 2)}>
+    <Monogram size={size} shape={shape} tone={toneOf(displayName)} text={text}>
       {avatarUrl ? <Image alt="" source={avatarUrl} style={StyleSheet.absoluteFill} /> : null}
-    </Disc>
+    </Monogram>
   );
 }
 
@@ -54,19 +62,28 @@ export function AvatarStack({ people, size = 24, max = 4 }: AvatarStackProps): R
       ))}
       {more > 0 && (
         <View style={ring}>
-          <Disc size={size} tone="neutral" text={`+${Math.min(more, 99)}`} />
+          <Monogram size={size} tone="neutral" text={`+${Math.min(more, 99)}`} />
         </View>
       )}
     </View>
   );
 }
 
-function Disc(props: { size: number; tone: Tone; text: string; children?: ReactNode }): ReactNode {
-  const { size, tone, text, children } = props;
+interface MonogramProps extends Pick<AvatarProps, "shape"> {
+  size: number;
+  tone: Tone;
+  text: string;
+  children?: ReactNode;
+}
+
+function Monogram({ size, shape, tone, text, children }: MonogramProps): ReactNode {
   const { colors } = useTheme();
-  const shape = { width: size, height: size, borderRadius: size / 2 };
+  const outline = { width: size, height: size, borderRadius: size / (shape === "tile" ? 4 : 2) };
   return (
-    <View aria-hidden style={[styles.disc, shape, { backgroundColor: colors[TONES[tone].tint] }]}>
+    <View
+      aria-hidden
+      style={[styles.monogram, outline, { backgroundColor: colors[TONES[tone].tint] }]}
+    >
       <Text
         variant="label"
         color={TONES[tone].ink}
@@ -81,7 +98,7 @@ function Disc(props: { size: number; tone: Tone; text: string; children?: ReactN
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  monogram: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
   stack: { flexDirection: "row", paddingRight: 6 },
   ring: { borderWidth: 2, marginRight: -6 },
 });

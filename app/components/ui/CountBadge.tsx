@@ -7,10 +7,15 @@ import { Text } from "./Text";
 export function CountBadge({ count }: { count: number }): ReactNode {
   const { colors } = useTheme();
   if (count === 0) return null;
+  const shown = count > 99 ? "99+" : count;
   return (
-    <View style={[styles.badge, { backgroundColor: colors.accent }]}>
+    <View
+      role="img"
+      aria-label={`${shown} unread`}
+      style={[styles.badge, { backgroundColor: colors.accent }]}
+    >
       <Text variant="label" color="onAccent" centered>
-        {count > 99 ? "99+" : count}
+        {shown}
       </Text>
     </View>
   );

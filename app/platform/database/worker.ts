@@ -1,0 +1,73 @@
+import { statementCache } from "@finds/core/db/sqlite";
+import type { SqlValue } from "@finds/core/db/sqlite";
+import loadSqlite from "@sqlite.org/sqlite-wasm";
+import type { Database, PreparedStatement, SAHPoolUtil } from "@sqlite.org/sqlite-wasm";
+import type { WorkerReply, WorkerRequest } from "./workerMessages";
+
+const OPEN_ATTEMPTS = 50;
+const PAUSE_MS = 100;
+
+// These need cross-origin isolation, and would each start a worker to find that out.
+Object.assign(globalThis, {
+  sqlite3ApiConfig: { disable: { vfs: { opfs: true, "opfs-wl": true } } },
+});
+const sqlite = loadSqlite();
+
+let database: Database;
+const statements = statementCache(
+  (sql) => database.prepare(sql),
+  (statement) => statement.finalize(),
+);
+
+/** Waits for the worker of an older tab to end, and for the browser to free that worker's files. */
+async function claimFiles(name: string): Promise<SAHPoolUtil> {
+  await new Promise<void>((granted) => {
+    void navigator.locks.request(`files:${name}`, () => new Promise(() => granted()));
+  });
+  const options = { name, preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await (await sqlite).installOpfsSAHPoolVfs(options);
+    } catch (error) {
+      if (attempt === OPEN_ATTEMPTS) throw error;
+      await new Promise((resume) => setTimeout(resume, PAUSE_MS));
+    }
+  }
+}
+
+async function open(name: string | null): Promise<void> {
+  if (name === null) database = new (await sqlite).oo1.DB(":memory:");
+  else database = new (await claimFiles(name)).OpfsSAHPoolDb("/finds.db");
+  // This file system has no shared memory, so WAL needs the exclusive mode.
+  database.exec(`pragma locking_mode = exclusive; pragma journal_mode = wal;
+    pragma cache_size = -32000; pragma temp_store = memory; pragma secure_delete = fast`);
+}
+
+function rowsOf(statement: PreparedStatement, parameters: readonly SqlValue[]): unknown[] {
+  const rows: unknown[] = [];
+  try {
+    if (parameters.length > 0) statement.bind([...parameters]);
+    while (statement.step()) rows.push(statement.get({}));
+  } finally {
+    statement.reset(true);
+  }
+  return rows;
+}
+
+async function answer(request: WorkerRequest): Promise<unknown[]> {
+  if (request.type === "query") return rowsOf(statements.get(request.sql), request.parameters);
+  if (request.type === "open") await open(request.name);
+  else await (await claimFiles(request.name)).removeVfs();
+  return [];
+}
+
+let answered = Promise.resolve();
+addEventListener("message", ({ data }: MessageEvent<WorkerRequest>) => {
+  answered = answered
+    .then(() => answer(data))
+    .then(
+      (rows): WorkerReply => ({ rows }),
+      (error: unknown): WorkerReply => ({ error: String(error) }),
+    )
+    .then((reply) => postMessage(reply));
+});
