@@ -14,7 +14,7 @@ import { issueTokens } from "./sessions";
 /** Nothing is taken from the address or number, which other members never see. */
 const UNNAMED = "New member";
 
-export interface SignedIn extends Omit<SessionReply, "device"> {
+export interface SignedIn extends SessionReply {
   device: DeviceRow;
   isNewAccount: boolean;
 }

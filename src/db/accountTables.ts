@@ -10,13 +10,13 @@ export interface Identity {
   subject: string;
 }
 
-export interface DeviceRow {
+export type DeviceRow = {
   id: string;
   userId: string;
   platform: Platform;
   createdAt: number;
   lastSyncAt: number | null;
-}
+};
 
 /** None of these is ever synced to a device. */
 interface AccountTables {

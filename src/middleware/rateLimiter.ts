@@ -29,29 +29,38 @@ export interface RateLimiter {
 
 export const noRateLimits: RateLimiter = { take() {}, giveBack() {}, sweep() {} };
 
+interface Usage {
+  used: number;
+  at: number;
+}
+
 export function createRateLimiter(now: () => number): RateLimiter {
-  /** For each key, the time at which its allowance is whole again. */
-  const wholeAt = new Map<Rate, Map<string, number>>();
-  const cost = (rate: Rate): number => (rate.seconds * 1000) / rate.times;
+  const usages = new Map<Rate, Map<string, Usage>>();
+
+  function usageOf(rate: Rate, key: string): Usage {
+    const keys = usages.getOrInsertComputed(rate, () => new Map());
+    const usage = keys.getOrInsertComputed(key, () => ({ used: 0, at: 0 }));
+    const time = now();
+    // A clock that is set back must not count as use.
+    const earned = (Math.max(0, time - usage.at) * rate.times) / (rate.seconds * 1000);
+    usage.used = Math.max(0, usage.used - earned);
+    usage.at = time;
+    return usage;
+  }
 
   return {
     take(rate, key) {
-      const keys = wholeAt.get(rate) ?? new Map<string, number>();
-      wholeAt.set(rate, keys);
-      const time = now();
-      const next = Math.max(keys.get(key) ?? 0, time) + cost(rate);
-      const wait = Math.round(next - time - rate.seconds * 1000);
-      if (wait > 0) throw new RateLimited(Math.ceil(wait / 1000));
-      keys.set(key, next);
+      const usage = usageOf(rate, key);
+      const excess = usage.used + 1 - rate.times;
+      if (excess > 0) throw new RateLimited(Math.ceil((excess * rate.seconds) / rate.times));
+      usage.used++;
     },
     giveBack(rate, key) {
-      const keys = wholeAt.get(rate);
-      keys?.set(key, (keys.get(key) ?? 0) - cost(rate));
+      usageOf(rate, key).used--;
     },
     sweep() {
-      const time = now();
-      for (const keys of wholeAt.values()) {
-        for (const [key, whole] of keys) if (whole <= time) keys.delete(key);
+      for (const [rate, keys] of usages) {
+        for (const key of keys.keys()) if (usageOf(rate, key).used === 0) keys.delete(key);
       }
     },
   };

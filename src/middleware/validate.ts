@@ -1,4 +1,4 @@
-import { invalidInput } from "@finds/core/refusal";
+import { invalidInput, Refusal } from "@finds/core/refusal";
 import { zValidator } from "@hono/zod-validator";
 import type { MiddlewareHandler } from "hono";
 import type { z } from "zod";
@@ -17,7 +17,11 @@ export function validate<Where extends Target, Schema extends z.ZodType>(
   target: Where,
   schema: Schema,
 ): Validator<Where, Schema> {
-  return zValidator(target as Target, schema as z.ZodType, (result) => {
+  return zValidator(target as Target, schema as z.ZodType, (result, c) => {
+    // Hono reads any other body as `{}`, which would pass for a search without filters.
+    if (target === "json" && !/^application\/json\b/i.test(c.req.header("Content-Type") ?? "")) {
+      throw new Refusal("invalid", "Content-Type: Send the body as application/json");
+    }
     if (!result.success) throw invalidInput(result.error);
   }) as unknown as Validator<Where, Schema>;
 }

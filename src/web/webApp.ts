@@ -1,5 +1,6 @@
 import { stat } from "node:fs/promises";
 import { join, posix } from "node:path";
+import { unescape } from "node:querystring";
 import { Refusal } from "@finds/core/refusal";
 import type { Context } from "hono";
 import { acceptsGzip, gzipped } from "../middleware/compression";
@@ -64,7 +65,8 @@ export function serveWebApp(folder: string | null): (c: Context) => Promise<Resp
   return async (c) => {
     const asset =
       (c.req.method === "GET" || c.req.method === "HEAD") &&
-      ((await assetAt(c.req.path)) ?? (isNavigation(c) && (await assetAt("index.html"))));
+      ((await assetAt(unescape(new URL(c.req.url).pathname))) ??
+        (isNavigation(c) && (await assetAt("index.html"))));
     if (!asset) throw new Refusal("not_found", "There is nothing at this address.");
 
     const { bytes, compressed, headers } = asset;

@@ -1,0 +1,30 @@
+import { expect, test } from "bun:test";
+import { readSettings } from "./env";
+
+test("nothing has to be set, and blank means unset", () => {
+  expect(readSettings({ SMTP_URL: " ", PORT: "" })).toMatchObject({
+    HOST: "127.0.0.1",
+    PORT: 8080,
+    DATA_DIR: "./data",
+    SMTP_URL: undefined,
+  });
+});
+
+test("lists and addresses are tidied", () => {
+  const given = { PUBLIC_URL: "HTTPS://Finds.example.org/", TRUSTED_PROXIES: "10.0.0.0/8, ::1," };
+  expect(readSettings(given)).toMatchObject({
+    PUBLIC_URL: "https://finds.example.org",
+    TRUSTED_PROXIES: ["10.0.0.0/8", "::1"],
+  });
+});
+
+test("one error names every bad setting, and repeats no password", () => {
+  const bad = {
+    PORT: "80a",
+    PUBLIC_URL: "https://example.org/finds",
+    SMTP_URL: "user:hunter2@mail.example.org",
+    TRUSTED_PROXIES: "10.0.0.0/33",
+  };
+  for (const name of Object.keys(bad)) expect(() => readSettings(bad)).toThrow(`${name}: `);
+  expect(() => readSettings(bad)).not.toThrow("hunter2");
+});
