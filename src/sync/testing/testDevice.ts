@@ -90,16 +90,6 @@ export async function syncAll(...devices: TestDevice[]): Promise<void> {
   for (const device of [...devices, ...devices]) await device.sync();
 }
 
-export async function acceptInvite(
-  owner: TestDevice,
-  groupId: string,
-  joiner: TestDevice,
-): Promise<void> {
-  const post = { method: "POST" } as const;
-  const { code } = await owner.api.call<{ code: string }>(`/groups/${groupId}/invites`, post);
-  await joiner.api.call(`/invites/${code}/join`, post);
-}
-
 /** The owner pushes and invites, and the other device joins and pulls. */
 export async function joinGroup(
   owner: TestDevice,
@@ -107,6 +97,8 @@ export async function joinGroup(
   joiner: TestDevice,
 ): Promise<void> {
   await owner.sync();
-  await acceptInvite(owner, groupId, joiner);
+  const post = { method: "POST" } as const;
+  const { code } = await owner.api.call<{ code: string }>(`/groups/${groupId}/invites`, post);
+  await joiner.api.call(`/invites/${code}/join`, post);
   await joiner.sync();
 }

@@ -57,6 +57,9 @@ async function expectAcknowledgedKept({ db, acknowledged, deletedIds }: World): 
   const seen = new Set<string>();
   for (const { sent, result, at } of acknowledged) {
     if (result.status !== "ok" || deletedIds.has(groupIdOf(sent) ?? "")) continue;
+    // A restored server takes no comment on a find that has since been deleted.
+    if (sent.table === "messages" && deletedIds.has(fieldOf(sent.record, "findId") as string))
+      continue;
     // A stamp from the future counts from when the write first arrived, not from its retry.
     const write = `${sent.table} ${sent.record.id} ${sent.record.updatedAt} ${sent.record.deleted}`;
     if (seen.has(write)) continue;

@@ -17,7 +17,7 @@ import type { Parts } from "../../../parts";
 import { callers } from "../../../testing/caller";
 import type { Person } from "../../../testing/caller";
 import { renewEpoch } from "../../epoch";
-import { acceptInvite, joinGroup, openTestDevice, withoutTimers } from "../testDevice";
+import { joinGroup, openTestDevice, withoutTimers } from "../testDevice";
 import type { TestDevice } from "../testDevice";
 
 export const PEOPLE = ["Ana", "Ben", "Cleo"];
@@ -76,15 +76,16 @@ export class World {
     this.takeBackup();
   }
 
+  /** Through sessions of their own, since a device may be waiting on a delayed refresh. */
   async join(group: Group, joiner: TestDevice): Promise<void> {
-    const owner = this.devices.find(({ store }) => store.userId === group.ownerId);
-    if (owner) await acceptInvite(owner, group.id, joiner);
+    const owner = await this.signIn(this.nameOf(group.ownerId));
+    const { code } = await owner.ok<{ code: string }>("POST", `/groups/${group.id}/invites`);
+    await (await this.signIn(this.nameOf(joiner.store.userId))).ok("POST", `/invites/${code}/join`);
   }
 
   /** A restore forgets tokens that are newer than the backup. The device keeps its data. */
   async signInAgain(device: TestDevice): Promise<void> {
-    const name = PEOPLE[this.devices.indexOf(device as SimulatedDevice) % PEOPLE.length]!;
-    const { session } = await this.signIn(name);
+    const { session } = await this.signIn(this.nameOf(device.store.userId));
     await device.sessions.write(sessionFrom(session, device.api.server.clock.now()));
     await device.restart();
   }
@@ -103,6 +104,10 @@ export class World {
   async stop(): Promise<void> {
     for (const { store } of this.devices) await store.close();
     await this.db.destroy();
+  }
+
+  private nameOf(userId: string): string {
+    return PEOPLE[this.devices.findIndex(({ store }) => store.userId === userId)]!;
   }
 
   private signIn(name: string): Promise<Person> {
