@@ -23,13 +23,6 @@ const HELLO_WITHIN_MS = 10_000;
 const SERVICE_RESTART = 1012;
 const TRY_AGAIN_LATER = 1013;
 
-/** Unlike a rejection in an acknowledgement, this says nothing about the record: send it again. */
-interface ErrorMessage {
-  type: "error";
-  id?: string;
-  error: { code: string; message: string };
-}
-
 export interface Sockets {
   open(socket: Socket): void;
   receive(socket: Socket, raw: string | Buffer): void;
@@ -77,7 +70,7 @@ export function createSockets({ db, ledger, signals, limiter, log, now }: Parts)
     const { session } = socket.data;
     if (statusOf(refusal) >= 500) log.error({ userId: session?.userId, err: error }, "socket");
     socket.send(
-      JSON.stringify({ type: "error", id, error: { code, message } } satisfies ErrorMessage),
+      JSON.stringify({ type: "error", id, error: { code, message } } satisfies ServerMessage),
     );
     if (code === "unauthorized") socket.close(SESSION_ENDED, message);
     else if (refusal instanceof RateLimited) socket.close(TRY_AGAIN_LATER, message);
