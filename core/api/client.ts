@@ -42,6 +42,11 @@ export function sessionFrom(reply: SessionReply, now: number): Session {
 const isUnauthorised = (error: unknown): boolean =>
   error instanceof ServerRefusal && error.status === 401;
 
+export interface SyncCalls {
+  push(changes: readonly Change[]): Promise<PushReply>;
+  pull(since: string | undefined): Promise<PullReply>;
+}
+
 /** The server, as one signed-in account sees it. It never uses another account's session. */
 export class Api {
   readonly server: ServerAddress;
@@ -60,14 +65,14 @@ export class Api {
     return this.withToken((token) => callServer(this.server, path, call, token));
   }
 
-  push(changes: readonly Change[]): Promise<PushReply> {
-    const body = { changes };
-    return this.call("/sync/push", { body, shape: pushReplyShape, timeoutMs: SYNC_TIMEOUT_MS });
+  push(changes: readonly Change[], signal?: AbortSignal): Promise<PushReply> {
+    const call = { body: { changes }, shape: pushReplyShape, timeoutMs: SYNC_TIMEOUT_MS, signal };
+    return this.call("/sync/push", call);
   }
 
-  pull(since: string | undefined): Promise<PullReply> {
-    const query = { since };
-    return this.call("/sync/pull", { query, shape: pullReplyShape, timeoutMs: SYNC_TIMEOUT_MS });
+  pull(since: string | undefined, signal?: AbortSignal): Promise<PullReply> {
+    const call = { query: { since }, shape: pullReplyShape, timeoutMs: SYNC_TIMEOUT_MS, signal };
+    return this.call("/sync/pull", call);
   }
 
   /** Runs a request, and once more with a new token if it throws a 401 `ServerRefusal`. */

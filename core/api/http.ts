@@ -59,6 +59,7 @@ export async function callServer<Reply>(
   { shape, timeoutMs = DEFAULT_TIMEOUT_MS, signal, ...request }: Call<Reply> = {},
   sessionToken?: string,
 ): Promise<Reply> {
+  if (signal?.aborted) throw new Unreachable();
   // ofetch's own timeout ends at the headers, and a body can stall too.
   const controller = new AbortController();
   const abort = (): void => controller.abort();

@@ -1,4 +1,4 @@
-import type { Api } from "../api/client";
+import type { SyncCalls } from "../api/client";
 import type { PullReply } from "../api/shapes";
 import { liveRecords, storedVersions } from "../db/records";
 import type { Draft } from "../device/draft";
@@ -78,7 +78,7 @@ async function requeueParked(draft: Draft, groupIds: string[]): Promise<boolean>
 }
 
 /** Pulls one page. The page and its cursor commit together. */
-export async function pullPage(store: DeviceStore, api: Api): Promise<PulledPage> {
+export async function pullPage(store: DeviceStore, api: SyncCalls): Promise<PulledPage> {
   const since = await readSetting<string>(store.db, "cursor");
   const page = await api.pull(since);
   await store.correctClock(page.serverTime);

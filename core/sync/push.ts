@@ -1,4 +1,4 @@
-import type { Api } from "../api/client";
+import type { SyncCalls } from "../api/client";
 import { ServerRefusal, Unreachable } from "../api/http";
 import type { PushReply } from "../api/shapes";
 import type { MessageAck } from "../api/socket";
@@ -65,7 +65,7 @@ function takeReply(
   });
 }
 
-async function pushBatch(store: DeviceStore, api: Api, batch: OutboxRow[]): Promise<void> {
+async function pushBatch(store: DeviceStore, api: SyncCalls, batch: OutboxRow[]): Promise<void> {
   const reply = await api.push(batch.map(changeOf)).catch(async (error: unknown) => {
     const wasConnected = error instanceof ServerRefusal && error.status !== 429;
     if (wasConnected) await countFailedAttempt(store, batch);
@@ -78,7 +78,7 @@ async function pushBatch(store: DeviceStore, api: Api, batch: OutboxRow[]): Prom
 /** Sends the outbox in order until nothing is queued. */
 export async function pushQueued(
   store: DeviceStore,
-  api: Api,
+  api: SyncCalls,
   channel?: MessageChannel,
 ): Promise<void> {
   for (;;) {

@@ -1,5 +1,5 @@
 import { SignedOut } from "../api/client";
-import type { Api } from "../api/client";
+import type { Api, SyncCalls } from "../api/client";
 import { ServerRefusal, Unreachable } from "../api/http";
 import type { Cancel } from "../clock";
 import { countPending } from "../device/outbox";
@@ -36,6 +36,11 @@ export class Syncer {
   private isWanted = false;
   private isStopped = false;
   private failures = 0;
+  private requests = new AbortController();
+  private readonly calls: SyncCalls = {
+    push: (changes) => this.api.push(changes, this.requests.signal),
+    pull: (since) => this.api.pull(since, this.requests.signal),
+  };
   private cancelRetry: Cancel | undefined;
 
   constructor(store: DeviceStore, api: Api, channel?: MessageChannel) {
@@ -55,14 +60,16 @@ export class Syncer {
     if (!this.isStopped) this.update({ pending: await countPending(this.store.db) });
   }
 
-  /** For when the system says that there is no network, before a request has failed. */
+  /** For when the network is gone: a request on it could hang until long after another is back. */
   markOffline(): void {
+    this.requests.abort();
+    this.requests = new AbortController();
     this.update({ online: false });
   }
 
-  /** A round under way ends at its next step. */
   stop(): void {
     this.isStopped = true;
+    this.requests.abort();
     this.cancelRetry?.();
   }
 
@@ -96,11 +103,11 @@ export class Syncer {
     let refusedPush: ServerRefusal | undefined;
     while (!this.isStopped) {
       // A server that can't take writes, with a full disk say, can still give others' changes.
-      await pushQueued(this.store, this.api, this.channel).catch((error: unknown) => {
+      await pushQueued(this.store, this.calls, this.channel).catch((error: unknown) => {
         if (!(error instanceof ServerRefusal)) throw error;
         refusedPush = error;
       });
-      const { records, remaining, hasMore } = await pullPage(this.store, this.api);
+      const { records, remaining, hasMore } = await pullPage(this.store, this.calls);
       await this.recountPending();
       pulled += records;
       this.update({ online: true, progress: remaining > 0 ? pulled / (pulled + remaining) : null });

@@ -48,6 +48,26 @@ describe("everything arrives", () => {
     expect(progress.filter((share) => share !== null)).toEqual([0.2, 0.4, 0.6, 0.8]);
   });
 
+  test("large records, in pages of about a megabyte", async () => {
+    await using group = await sharedGroup();
+    const { ana, ben, groupId } = group;
+    await ana.store.write(async (draft) => {
+      const fields = { type: "link", title: "Essay", note: "x".repeat(10_000) } as const;
+      for (let n = 0; n < 250; n++) await addFind(draft, { groupId, fields });
+    });
+    await ana.sync();
+    const pageSizes: number[] = [];
+    ben.link = async (_url, deliver) => {
+      const response = await deliver();
+      pageSizes.push((await response.clone().text()).length);
+      return response;
+    };
+    await ben.sync();
+    expect(await titlesOn(ben)).toHaveLength(250);
+    expect(pageSizes).toHaveLength(3);
+    expect(Math.max(...pageSizes)).toBeLessThan(1_020_000);
+  });
+
   test("a group's old finds and people, on joining after a sync", async () => {
     await using group = await sharedGroup();
     await group.save(group.ben, "Old find");

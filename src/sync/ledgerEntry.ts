@@ -83,7 +83,7 @@ export class LedgerEntry {
   private async sequence(groupId: string, change: Change): Promise<Change> {
     const { table, record } = change;
     const audience = table === "readMarkers" ? String(fieldOf(record, "userId")) : null;
-    const seq = await this.streams.append(groupId, table, record.id, audience);
+    const seq = await this.streams.append(groupId, change, audience);
     this.announce(groupId, audience);
     if (record.deleted) return change;
     if (table === "messages") return { table, record: { ...record, seq: record.seq ?? seq } };
@@ -96,7 +96,7 @@ export class LedgerEntry {
   private async recordUser(change: Change): Promise<Change> {
     const { id } = change.record;
     await this.writer.put<TableName>("users", [change.record]);
-    await this.streams.append(personalStream(id), "users", id);
+    await this.streams.append(personalStream(id), change);
     this.announce(null, id);
     // Groups that the person has left still show their name on what they wrote.
     const left = await syncTables(this.tx)
@@ -117,7 +117,8 @@ export class LedgerEntry {
     if (table === "groups" && !(await liveRecord(this.tx, "memberships", record.id))) {
       await this.record({ table: "memberships", record: ownerMembership(record) });
     } else if (table === "memberships") {
-      await this.streams.append(record.groupId, "users", record.userId);
+      const user = await liveRecord(this.tx, "users", record.userId);
+      if (user) await this.streams.append(record.groupId, { table: "users", record: user });
       await syncTables(this.tx)
         .deleteFrom("revocations")
         .where("userId", "=", record.userId)

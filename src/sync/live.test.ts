@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import type { Fetch } from "@finds/core/api/http";
 import { systemClock } from "@finds/core/clock";
 import { createFind } from "@finds/core/device/actions/finds";
 import { createGroup } from "@finds/core/device/actions/groups";
@@ -87,6 +88,25 @@ test("a socket that stops answering is dropped and opened again", async () => {
   await until(() => socket.isOpen());
   expect(opened).toHaveLength(2);
   socket.stop();
+});
+
+test("a request that hangs on a lost network doesn't hold up the next sync", async () => {
+  const asked = Promise.withResolvers<void>();
+  await using silent = Bun.serve({
+    hostname: "127.0.0.1",
+    port: 0,
+    fetch: () => (asked.resolve(), new Promise<Response>(() => {})),
+  });
+  await using server = await startTestServer();
+  let origin = silent.url.origin;
+  const routed: Fetch = (url, init) => fetch(url.replace(server.url, origin), init);
+  const ana = await openTestDevice({ url: server.url, fetch: routed }, await server.signIn("Ana"));
+  const hung = ana.syncer.sync();
+  await asked.promise;
+  ana.syncer.markOffline();
+  expect(await hung).toBe(false);
+  origin = server.url;
+  expect(await ana.syncer.sync()).toBe(true);
 });
 
 test("a message fails after three attempts while connected, not offline, and can be retried", async () => {

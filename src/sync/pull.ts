@@ -10,7 +10,9 @@ import type { Ledger } from "./ledger";
 import { personalStream } from "./streamWriter";
 import { syncTables } from "./tables";
 
-export const RECORDS_PER_PULL = 1000;
+const RECORDS_PER_PULL = 1000;
+/** A page of thumbnails must still arrive within a request's time on a slow line. */
+const CHARACTERS_PER_PULL = 1_000_000;
 
 interface Address {
   tableName: TableName;
@@ -64,22 +66,29 @@ async function nextPage(tx: Db, userId: string, since: Positions): Promise<Page>
   // Small backlogs first: one large group's history shouldn't hold up the others' news.
   streams.sort((a, b) => a.head - a.seen - (b.head - b.seen));
 
-  let room = RECORDS_PER_PULL;
+  let [records, characters] = [0, 0];
+  const isFull = (): boolean => records >= RECORDS_PER_PULL || characters >= CHARACTERS_PER_PULL;
   for (const { number, head, seen, introduction } of streams) {
     let reached = seen;
-    if (seen < head && room > 0) {
+    if (seen < head && !isFull()) {
       const entries = await syncTables(tx)
         .selectFrom("streamEntries")
-        .select(["seq", "tableName", "recordId"])
+        .select(["seq", "tableName", "recordId", "size"])
         .where("stream", "=", number)
         .where("seq", ">", seen)
         .where((eb) => eb.or([eb("audience", "is", null), eb("audience", "=", userId)]))
         .orderBy("seq")
-        .limit(room)
+        .limit(RECORDS_PER_PULL - records)
         .execute();
-      page.addresses.push(...(seen === 0 ? introduction : []), ...entries);
-      room -= entries.length;
-      reached = room > 0 ? head : (entries.at(-1)?.seq ?? head);
+      if (seen === 0) page.addresses.push(...introduction);
+      for (const entry of entries) {
+        if (isFull()) break;
+        page.addresses.push(entry);
+        records++;
+        characters += entry.size;
+        reached = entry.seq;
+      }
+      if (!isFull()) reached = head;
     }
     page.positions.set(number, reached);
     page.remaining += head - reached;

@@ -1,16 +1,20 @@
 import { ROWS_PER_STATEMENT } from "@finds/core/db/records";
 import type { Db } from "@finds/core/db/schema";
 import { inChunks } from "@finds/core/lists";
-import type { TableName } from "@finds/core/records/types";
+import type { Change, TableName } from "@finds/core/records/types";
 import { syncTables } from "./tables";
+
+interface Entry {
+  tableName: TableName;
+  recordId: string;
+  size: number;
+  audience: string | null;
+}
 
 interface OpenStream {
   number: number;
   head: number;
-  entries: Map<
-    string,
-    { seq: number; tableName: TableName; recordId: string; audience: string | null }
-  >;
+  entries: Map<string, Entry & { seq: number }>;
 }
 
 /** Prefixed, because anyone can make a group with a person's id. */
@@ -29,13 +33,19 @@ export class StreamWriter {
 
   async append(
     key: string,
-    tableName: TableName,
-    recordId: string,
+    { table, record }: Change,
     audience: string | null = null,
   ): Promise<number> {
     const stream = await this.open(key);
     const seq = ++stream.head;
-    stream.entries.set(`${tableName} ${recordId}`, { seq, tableName, recordId, audience });
+    const size = JSON.stringify(record).length;
+    stream.entries.set(`${table} ${record.id}`, {
+      seq,
+      tableName: table,
+      recordId: record.id,
+      size,
+      audience,
+    });
     return seq;
   }
 
@@ -56,7 +66,10 @@ export class StreamWriter {
           .onConflict((conflict) =>
             conflict
               .columns(["stream", "recordId", "tableName"])
-              .doUpdateSet((eb) => ({ seq: eb.ref("excluded.seq") })),
+              .doUpdateSet((eb) => ({
+                seq: eb.ref("excluded.seq"),
+                size: eb.ref("excluded.size"),
+              })),
           )
           .execute();
       }

@@ -21,6 +21,8 @@ interface SyncTables {
     seq: number;
     tableName: TableName;
     recordId: string;
+    /** The record's length as JSON, by which pages are cut. */
+    size: number;
     audience: string | null;
   };
   revocations: { userId: string; groupId: string };

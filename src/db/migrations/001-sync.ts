@@ -9,7 +9,14 @@ export async function createSyncTables(db: Kysely<unknown>): Promise<void> {
     indexes: [["key"]],
   });
   await createTable(db, "streamEntries", {
-    columns: { stream: "int", seq: "int", tableName: "text", recordId: "text", audience: "text?" },
+    columns: {
+      stream: "int",
+      seq: "int",
+      tableName: "text",
+      recordId: "text",
+      size: "int",
+      audience: "text?",
+    },
     key: ["stream", "recordId", "tableName"],
     indexes: [["stream", "seq"]],
   });
