@@ -1,0 +1,58 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+import { goOffline, SilentSocket, standInFetch } from "./standIns/network";
+import { secrets } from "./standIns/secureStore";
+import { databaseFiles } from "./standIns/sqlite";
+
+jest.mock("expo-sqlite", () => require("./standIns/sqlite"));
+jest.mock("expo-secure-store", () => require("./standIns/secureStore"));
+jest.mock("expo-crypto", () => require("./standIns/crypto"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+jest.mock("@gorhom/bottom-sheet", () => {
+  const library = require("@gorhom/bottom-sheet/mock");
+  const { createElement, Fragment } = require("react");
+  // The library's own stand-in draws no footer.
+  class BottomSheetModal extends library.BottomSheetModal {
+    render(): unknown {
+      return createElement(Fragment, null, super.render(), this.props.footerComponent?.({}));
+    }
+  }
+  return {
+    ...library,
+    __esModule: true,
+    BottomSheetModal,
+    BottomSheetFooter: library.BottomSheetView,
+  };
+});
+
+// Sync and queries update the screen by themselves, so tests wait with `findBy…`, not `act`.
+const logError = console.error;
+console.error = (...parts: unknown[]) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(parts[0])))
+    logError(...parts);
+};
+
+// A cache's clean-up timers, minutes long, would keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (task, delay) => setTimeout(task, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (task, delay) => setInterval(task, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  Object.assign(globalThis, { fetch: standInFetch, WebSocket: SilentSocket });
+  goOffline();
+  secrets.clear();
+  databaseFiles.clear();
+  await AsyncStorage.clear();
+});
