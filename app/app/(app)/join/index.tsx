@@ -1,0 +1,1 @@
+export { EnterInvite as default } from "@/components/invites/EnterInvite";
