@@ -36,7 +36,7 @@ export function PlaceSearch({ onPick, autoFocus }: PlaceSearchProps): ReactNode 
     onPick({ kind, name, lat, lng });
   }
 
-  const locating = useMutation({ mutationFn: currentPosition, networkMode: "always" });
+  const locating = useMutation({ mutationFn: currentPosition });
   const locate = (): void =>
     locating.mutate(undefined, {
       onSuccess: (position) => pick("current", { name: CURRENT_POSITION, ...position }),

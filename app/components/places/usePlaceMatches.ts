@@ -5,6 +5,7 @@ import type { Town } from "@finds/core/places/gazetteer";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useDevice } from "@/context/device";
+import { PERSISTED } from "@/device/queryCache";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
 import { townsOnDevice, townsOnServer } from "./lookUpPlace";
 
@@ -17,21 +18,23 @@ export interface PlaceMatches {
   isLooking: boolean;
 }
 
-/** The device's towns show at once. The server's, which include villages, follow them. */
-export function usePlaceMatches(typed: string): PlaceMatches {
+/** The device's towns show at once. The server's, which include villages, follow them. Null asks nothing. */
+export function usePlaceMatches(typed: string | null): PlaceMatches {
   const { api } = useDevice();
-  const name = placeKey(typed) ? typed.trim() : "";
+  const name = typed && placeKey(typed) ? typed.trim() : "";
   const [paused, setPaused] = useState("");
   useEffect(() => {
     const timer = setTimeout(() => setPaused(name), SERVER_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [name]);
 
-  const saved = useLocalQuery(["savedPlaces"], ["finds", "events", "groups"], savedPlaces);
+  const saved = useLocalQuery(["savedPlaces"], ["finds", "events", "groups"], savedPlaces, {
+    enabled: typed !== null,
+  });
   const near = useQuery({
     queryKey: ["towns", "device", name],
     queryFn: () => townsOnDevice(name),
-    networkMode: "always",
+    enabled: name !== "",
     placeholderData: keepPreviousData,
   });
   const far = useQuery({
@@ -39,12 +42,11 @@ export function usePlaceMatches(typed: string): PlaceMatches {
     queryFn: ({ signal }) => townsOnServer(api, name, signal),
     enabled: name !== "" && name === paused,
     staleTime: Infinity,
-    retry: false,
-    meta: { persist: true },
+    ...PERSISTED,
   });
 
   // Rows already on screen stay where they are, so that none moves from under a thumb.
-  const shown = near.data ?? [];
+  const shown = name ? (near.data ?? []) : [];
   const isNew = (town: Town): boolean =>
     !shown.some(({ lat, lng }) => lat === town.lat && lng === town.lng);
   return {

@@ -7,7 +7,7 @@ import { quoteValue } from "./terms";
 
 const NUMBER = String.raw`-?\d+(?:\.\d+)?(?:e-\d+)?`;
 const POSITION = new RegExp(`(?:^|@)(${NUMBER}),(${NUMBER})$`);
-const RADIUS = /^(\d+(?:[.,]\d+)?(?:e-\d+)?)(km|m|mi)?$/i;
+const RADIUS = /~(\d+(?:[.,]\d+)?(?:e-\d+)?)(km|m|mi)?$/i;
 const KM_PER_UNIT: Record<string, number> = { km: 1, m: 0.001, mi: 1.609344 };
 
 export interface WrittenArea {
@@ -17,18 +17,21 @@ export interface WrittenArea {
   radiusKm: number;
 }
 
-function readRadius(written: string): number {
+/** The radius after the last "~", if there is one and it is within the limit. */
+export function radiusIn(written: string): number | null {
   const [, amount, unit = "km"] = RADIUS.exec(written) ?? [];
   const km = Number(amount?.replace(",", ".")) * (KM_PER_UNIT[unit.toLowerCase()] ?? 1);
-  if (km > 0 && km <= SEARCH_LIMITS.radiusKm) return km;
-  throw new Refusal("invalid", `Write a radius such as ~5km, up to ${SEARCH_LIMITS.radiusKm} km`);
+  return km > 0 && km <= SEARCH_LIMITS.radiusKm ? km : null;
 }
 
 /** Reads "Lisbon", "Lisbon~5km", "38.7,-9.1~500m" or "Home@38.7,-9.1", or throws a refusal. */
 export function readArea(written: string): WrittenArea {
   const tilde = written.lastIndexOf("~");
   const centre = tilde < 0 ? written : written.slice(0, tilde);
-  const radiusKm = tilde < 0 ? DEFAULT_RADIUS_KM : readRadius(written.slice(tilde + 1));
+  const radiusKm = tilde < 0 ? DEFAULT_RADIUS_KM : radiusIn(written);
+  if (radiusKm === null) {
+    throw new Refusal("invalid", `Write a radius such as ~5km, up to ${SEARCH_LIMITS.radiusKm} km`);
+  }
   const coordinates = POSITION.exec(centre);
   if (!coordinates) return { name: centre.trim(), position: null, radiusKm };
 

@@ -1,10 +1,13 @@
+import type { Town } from "../../places/gazetteer";
+import type { Position } from "../../records/types";
 import { SORTS } from "../query";
 import type { FacetValue } from "../result";
+import { areaAround, radiusIn } from "./area";
 import { choicesFor, narrowed } from "./choices";
 import { PERIODS } from "./days";
-import { VALUE_FIELDS, slotOf } from "./filters";
+import { DEFAULT_RADIUS_KM, VALUE_FIELDS, slotOf } from "./filters";
 import type { Filter, ValueField } from "./filters";
-import { filterLabel } from "./labels";
+import { filtersLabel } from "./labels";
 import { filtersOf } from "./parse";
 import type { ReadTerm } from "./parse";
 import { SORT_WORDS } from "./qualifiers";
@@ -49,7 +52,7 @@ export function completionsFor(
   const { value, excluded } = qualifier;
   const field = facetFor(qualifier);
   const labelled = (filters: Filter[]): Completion => ({
-    label: [...new Set(filters.map((filter) => filterLabel(filter, vocabulary)))].join(", "),
+    label: filtersLabel(filters, vocabulary),
     filters,
   });
 
@@ -65,4 +68,27 @@ export function completionsFor(
   const slots = new Set(listed.flatMap(({ filters }) => filters.map(slotOf)));
   const isNew = asTyped.some((filter) => !slots.has(slotOf(filter)));
   return [...listed.slice(0, MOST_COMPLETIONS), ...(isNew ? [labelled(asTyped)] : [])];
+}
+
+/** The name typed so far after `near:` or `found-near:`; null for any other term. */
+export function placeBeingTyped({ qualifier }: ReadTerm): string | null {
+  const isPlace = qualifier?.field === "locatedNear" || qualifier?.field === "foundNear";
+  return isPlace ? qualifier.value.replace(/~.*/s, "") : null;
+}
+
+/** The town that has the very name, then the groups' own places, then other towns. */
+export function placeCompletions(
+  { qualifier }: ReadTerm,
+  towns: readonly Town[],
+  saved: readonly (Position & { name: string })[],
+): Completion[] {
+  const field = qualifier?.field === "foundNear" ? "foundNear" : "locatedNear";
+  const radiusKm = radiusIn(qualifier?.value ?? "") ?? DEFAULT_RADIUS_KM;
+  const leading = towns[0]?.exact ? 1 : 0;
+  return [...towns.slice(0, leading), ...saved, ...towns.slice(leading)]
+    .slice(0, MOST_COMPLETIONS)
+    .map((place) => ({
+      label: "region" in place ? `${place.name}, ${place.region}` : place.name,
+      filters: [areaAround(field, place, radiusKm)],
+    }));
 }

@@ -5,7 +5,7 @@ import { Refusal } from "../../refusal";
 import type { SearchState } from "./filters";
 import { printSearch } from "./print";
 
-export const HISTORY_LIMITS = { recent: 6, saved: 100 } as const;
+export const HISTORY_LIMITS = { recent: 5, saved: 100 } as const;
 
 export interface KeptSearch {
   state: SearchState;

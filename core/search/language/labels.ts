@@ -105,6 +105,13 @@ export function filterLabel(filter: Filter, vocabulary: Vocabulary): string {
   }
 }
 
+/** Collections in different groups often share a name, which is then said once. */
+export function filtersLabel(filters: readonly Filter[], vocabulary: Vocabulary): string {
+  const labels = [...new Set(filters.map((filter) => filterLabel(filter, vocabulary)))];
+  const shown = labels.slice(0, 2).join(", ");
+  return labels.length > 2 ? `${shown} +${labels.length - 2}` : shown;
+}
+
 /** What a chip reads while it filters; null while it doesn't. */
 export function chipLabel(
   chip: ChipName,
@@ -118,10 +125,7 @@ export function chipLabel(
     return [...days].map(dayLabel).join(" – ");
   }
   const chosen = filters.filter((filter) => fieldsOfChip(chip).includes(filter.field));
-  // Collections in different groups often share a name.
-  const labels = [...new Set(chosen.map((filter) => filterLabel(filter, vocabulary)))];
-  const shown = labels.slice(0, 2).join(", ");
-  return labels.length > 2 ? `${shown} +${labels.length - 2}` : shown || null;
+  return filtersLabel(chosen, vocabulary) || null;
 }
 
 /** A whole search on one line, for the lists of recent and saved ones. */

@@ -71,14 +71,30 @@ function looksWhole(filter: Filter, vocabulary: Vocabulary): boolean {
   return knownSpelling(filter.value, vocabulary[filter.field]) !== undefined;
 }
 
+function isComplete(term: ReadTerm, vocabulary: Vocabulary): boolean {
+  const filters = filtersOf(term);
+  return filters.length > 0 && filters.every((filter) => looksWhole(filter, vocabulary));
+}
+
+/** For the Enter key, which finishes half a qualifier with its first completion. */
+export function submitBox(
+  box: SearchBox,
+  completion: readonly Filter[] | undefined,
+  context: ReadingContext,
+): SearchBox {
+  const { open } = readBox(box, context);
+  const isAwaited = open?.reading && "lookUp" in open.reading;
+  const isHalf = open?.qualifier && !isAwaited && !isComplete(open, context.vocabulary);
+  const finished = isHalf && completion ? replaceWithChips(box, open, completion) : box;
+  return liftChips({ ...finished, caret: null }, context);
+}
+
 export function readBox(box: SearchBox, context: ReadingContext): BoxReading {
   const terms = readTerms(box.typed, context);
   const open = terms.find((term) => isAt(term, box.caret)) ?? null;
   const counted = terms.filter((term) => {
     if (term.reading && "lookUp" in term.reading) return false;
-    if (term !== open || !term.qualifier) return true;
-    const filters = filtersOf(term);
-    return filters.length > 0 && filters.every((filter) => looksWhole(filter, context.vocabulary));
+    return term !== open || !term.qualifier || isComplete(term, context.vocabulary);
   });
   const { text, filters } = stateOf(counted);
   return {
