@@ -7,6 +7,7 @@ import { clientAddress } from "./middleware/clientAddress";
 import { compressLargeReplies } from "./middleware/compression";
 import { allowExtensions } from "./middleware/crossOrigin";
 import { replyWithError } from "./middleware/errors";
+import { flushBeforeReply } from "./middleware/flushBeforeReply";
 import { requestLog } from "./middleware/requestLog";
 import { securityHeaders } from "./middleware/securityHeaders";
 import { requireSession } from "./middleware/session";
@@ -45,6 +46,7 @@ export function createApp(parts: Parts): Hono<AppEnv> {
   app.onError(replyWithError);
   app.use(requestLog(parts), securityHeaders(parts), allowExtensions(), clientAddress(parts));
   app.use((c, next) => (apiRouteOf(c) ? next() : webApp(c)));
+  app.use(flushBeforeReply(parts));
 
   app.use("/auth/*", limitByNetwork(parts), limitBodySize());
   app.use(SOCKET_PATH, limitByNetwork(parts));

@@ -26,6 +26,8 @@ export interface Replaceable {
   limiter: RateLimiter;
   courier: Courier;
   files: FileStore;
+  /** Resolves once every commit so far is on disk. */
+  flushed: () => Promise<void>;
   providerKeyUrls: Record<Provider, string>;
   /** The built web app. Without it only the API is served. */
   webFolder: string | null;
@@ -67,6 +69,7 @@ export function assembleParts(
     ledger: createLedger({ db, signals, now }),
     limiter: given.limiter ?? createRateLimiter(now),
     courier: given.courier ?? createCourier(settings, publicUrl, log),
+    flushed: given.flushed ?? (async () => {}),
     files: given.files ?? folderStore(settings.DATA_DIR),
     checkIdToken: createIdTokenChecker(settings, providerKeyUrls, now),
     webFolder: given.webFolder ?? null,

@@ -1,7 +1,8 @@
 import { LIMITS } from "@finds/core/records/limits";
 import { createApp } from "./app";
 import { startChores } from "./chores";
-import { databasePath, IN_MEMORY, openDatabase } from "./db/open";
+import { databasePath, IN_MEMORY } from "./db/open";
+import { openServedDatabase } from "./db/servedDatabase";
 import type { Settings } from "./env";
 import { startFileSweeper } from "./files/sweeper";
 import { assembleParts } from "./parts";
@@ -38,9 +39,10 @@ export async function startServer(
   if (replaced.demoIdentity && !(inMemory && LOOPBACK.includes(settings.HOST))) {
     throw new Error("The demo lets anyone sign in, so it runs only in memory and on loopback.");
   }
-  const db = await openDatabase(inMemory ? IN_MEMORY : databasePath(settings.DATA_DIR));
+  const path = inMemory ? IN_MEMORY : databasePath(settings.DATA_DIR);
+  const { db, flushed, close: closeDatabase } = await openServedDatabase(path);
   await using onFailure = new AsyncDisposableStack();
-  onFailure.defer(() => db.destroy());
+  onFailure.defer(closeDatabase);
 
   // The parts need the port, which may be picked here. Nothing is served before they exist.
   const server = Bun.serve<Socket["data"]>({
@@ -62,7 +64,13 @@ export async function startServer(
   onFailure.defer(() => server.stop(true));
 
   const url = localUrl(settings.HOST, server.port);
-  const parts = assembleParts({ ...replaced, settings, db, publicUrl: settings.PUBLIC_URL ?? url });
+  const parts = assembleParts({
+    flushed,
+    ...replaced,
+    settings,
+    db,
+    publicUrl: settings.PUBLIC_URL ?? url,
+  });
   const app = createApp(parts);
   const sockets = createSockets(parts);
   const stopChores = startChores(parts);
@@ -74,7 +82,7 @@ export async function startServer(
     await Promise.all([server.stop(), sockets.closeAll()]);
     clearTimeout(deadline);
     await Promise.all([stopChores(), stopSweeper()]);
-    await db.destroy();
+    await closeDatabase();
   }
   let stopping: Promise<void> | undefined;
   return { url, parts, stop: () => (stopping ??= shutDown()) };

@@ -1,6 +1,7 @@
 import type { Db } from "@finds/core/db/schema";
 import { Refusal } from "@finds/core/refusal";
 import { accountTables } from "../db/accountTables";
+import { precompiled } from "../db/precompiled";
 import { hashToken, newToken } from "./tokens";
 
 const DAY = 86_400_000;
@@ -23,13 +24,16 @@ export function signedOut(): Refusal {
   return new Refusal("unauthorized", "Sign in to continue.");
 }
 
-export async function sessionFor(db: Db, sessionToken: string, now: number): Promise<Session> {
-  const session = await accountTables(db)
+const liveSessions = precompiled((db, { hash, now }: { hash: string; now: number }) =>
+  accountTables(db)
     .selectFrom("sessions")
     .select(["userId", "deviceId"])
-    .where("sessionHash", "=", hashToken(sessionToken))
-    .where("expiresAt", ">", now)
-    .executeTakeFirst();
+    .where("sessionHash", "=", hash)
+    .where("expiresAt", ">", now),
+);
+
+export async function sessionFor(db: Db, sessionToken: string, now: number): Promise<Session> {
+  const [session] = await liveSessions(db, { hash: hashToken(sessionToken), now });
   if (!session) throw signedOut();
   return session;
 }

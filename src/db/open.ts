@@ -5,6 +5,7 @@ import { migrate, sharedMigrations } from "@finds/core/db/migrate";
 import type { Migrations } from "@finds/core/db/migrate";
 import type { Db, SharedTables } from "@finds/core/db/schema";
 import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
+import type { SqliteConnection } from "@finds/core/db/sqlite";
 import { sql } from "kysely";
 import { createSyncTables } from "./migrations/001-sync";
 import { createAccountTables } from "./migrations/002-accounts";
@@ -21,7 +22,6 @@ const PRAGMAS = [
   // A backup may be reading from another process.
   "busy_timeout = 5000",
   "journal_mode = wal",
-  // Devices drop what the server acknowledges, so a commit has to outlive a power cut.
   "synchronous = full",
   // Deleted locations and messages are overwritten where that costs no extra write.
   "secure_delete = fast",
@@ -34,10 +34,27 @@ export function databasePath(dataDir: string): string {
   return join(dataDir, "finds.sqlite");
 }
 
+type CommitListener = (rowsChangedSoFar: number) => void;
+
+function connect(path: string, onCommit: CommitListener | undefined): SqliteConnection {
+  const database = new Database(path);
+  const connection = synchronousConnection(database);
+  if (!onCommit) return connection;
+  const changes = database.query<{ count: number }, []>("select total_changes() as count");
+  return {
+    close: () => connection.close(),
+    query(text, parameters) {
+      const rows = connection.query(text, parameters);
+      if (!database.inTransaction) onCommit(changes.get()?.count ?? 0);
+      return rows;
+    },
+  };
+}
+
 /** Creates the database if it is missing, and brings it up to date. */
-export async function openDatabase(path: string): Promise<Db> {
+export async function openDatabase(path: string, onCommit?: CommitListener): Promise<Db> {
   if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  const db = openSqlite<SharedTables>(synchronousConnection(new Database(path)));
+  const db = openSqlite<SharedTables>(connect(path, onCommit));
   try {
     for (const pragma of PRAGMAS) await sql.raw(`pragma ${pragma}`).execute(db);
     await migrate(db, serverMigrations);

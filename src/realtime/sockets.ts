@@ -39,7 +39,7 @@ function parseMessage(raw: string | Buffer): DeviceMessage {
   }
 }
 
-export function createSockets({ db, ledger, signals, limiter, log, now }: Parts): Sockets {
+export function createSockets({ db, flushed, ledger, signals, limiter, log, now }: Parts): Sockets {
   const connections = new Connections();
   const unsubscribe = signals.subscribe((signal) => connections.relay(signal));
   const isOpen = (socket: Socket): boolean => socket.readyState === WebSocket.OPEN;
@@ -61,6 +61,7 @@ export function createSockets({ db, ledger, signals, limiter, log, now }: Parts)
     const { record } = message;
     const [result] = await pushChanges(ledger, session.userId, [{ table: "messages", record }]);
     if (!result) throw new Error("A push gave no result");
+    await flushed();
     return { type: "message.ack", id: record.id, result, epoch: await ledger.epoch() };
   }
 
