@@ -11,6 +11,22 @@ export interface SharedText {
 const WIDE_PUNCTUATION = /[、。，！？；「」『』【】（）“”‘«»…]/g;
 const WRAPPERS = ["()", "[]", "<>", '""', "''", "“”", "«»", "「」", "（）"];
 
+export interface LinkInText {
+  start: number;
+  end: number;
+  /** As it is written there. */
+  value: string;
+  url: string;
+}
+
+/** The http and https links in a text, without the punctuation around them. */
+export function linksIn(text: string): LinkInText[] {
+  return find(text.replace(WIDE_PUNCTUATION, " "), "url").flatMap(({ start, end, value }) => {
+    const reading = parseTypedUrl(value);
+    return reading.ok ? [{ start, end, value, url: reading.url }] : [];
+  });
+}
+
 function joinAround(before: string, after: string): string {
   const wrapped = WRAPPERS.includes(before.slice(-1) + after.slice(0, 1));
   const start = (wrapped ? before.slice(0, -1) : before).trimEnd();
@@ -25,10 +41,7 @@ export function splitSharedText(shared: string): SharedText {
   const alone = /^\s*https?:\/\/\S+\s*$/i.test(shared) ? parseTypedUrl(shared) : null;
   if (alone?.ok) return { url: alone.url, prose: "" };
 
-  const links = find(shared.replace(WIDE_PUNCTUATION, " "), "url").flatMap((link) => {
-    const reading = parseTypedUrl(link.value);
-    return reading.ok ? [{ ...link, url: reading.url }] : [];
-  });
+  const links = linksIn(shared);
   const link = links.find(({ value }) => /^https?:/i.test(value)) ?? links[0];
   if (!link) return { url: null, prose: shared.trim() };
   return { url: link.url, prose: joinAround(shared.slice(0, link.start), shared.slice(link.end)) };
