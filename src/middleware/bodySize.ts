@@ -19,6 +19,7 @@ function upTo(maxSize: number): MiddlewareHandler {
 export function limitBodySize(): MiddlewareHandler {
   const [usual, push] = [upTo(BODY_BYTES), upTo(PUSH_BYTES)];
   return (c, next) => {
+    if (c.req.method === "GET") return next();
     // An upload is counted as it streams to disk; `bodyLimit` could hold it in memory.
     if (c.req.path === "/files") return next();
     return (c.req.path === "/sync/push" ? push : usual)(c, next);

@@ -16,10 +16,12 @@ export function acceptsGzip(c: Context): boolean {
 export function compressLargeReplies(): MiddlewareHandler {
   return async (c, next) => {
     await next();
-    if (!acceptsGzip(c)) return;
-    const body = await c.res.bytes();
-    const isLarge = body.length >= WORTHWHILE_BYTES;
-    c.res = new Response(isLarge ? await gzipped(body, { level: 3 }) : body, c.res);
-    if (isLarge) c.res.headers.set("Content-Encoding", "gzip");
+    const reply = c.res;
+    const body = await reply.bytes();
+    const compress = body.length >= WORTHWHILE_BYTES && acceptsGzip(c);
+    if (compress) reply.headers.set("Content-Encoding", "gzip");
+    // Cleared first, or Hono would copy the new response and every header once more.
+    c.res = undefined;
+    c.res = new Response(compress ? await gzipped(body, { level: 3 }) : body, reply);
   };
 }
