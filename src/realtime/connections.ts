@@ -11,6 +11,8 @@ export type Socket = ServerWebSocket<{
   session?: Session;
   /** Settles when every message so far has been answered. */
   answered: Promise<void>;
+  /** The length of the messages that are waiting their turn. */
+  backlog: number;
   helloTimer?: Timer;
 }>;
 

@@ -9,7 +9,7 @@ import type { SignInDesk } from "../testing/signInDesk";
 import { openTestSocket } from "../testing/testSocket";
 import type { TestSocket } from "../testing/testSocket";
 import { SOCKETS_PER_DEVICE } from "./connections";
-import { MESSAGES_PER_DEVICE } from "./sockets";
+import { BACKLOG_BYTES, MESSAGES_PER_DEVICE } from "./sockets";
 
 let server: SignInDesk;
 let ana: Person;
@@ -115,6 +115,21 @@ test("an oversized frame closes the socket", async () => {
 test("a flood closes the socket", async () => {
   for (let count = 0; count <= MESSAGES_PER_DEVICE.times; count++) socket.say({ type: "ping" });
   expect(await socket.closeCode).toBe(1013);
+});
+
+test("messages can't pile up behind a slow disk", async () => {
+  const disk = Promise.withResolvers<void>();
+  let isSlow = false;
+  await using slow = await startSignInDesk({
+    flushed: async () => void (isSlow && (await disk.promise)),
+  });
+  const ben = await slow.signIn("Ben");
+  const bens = await openTestSocket(slow.url, ben);
+  isSlow = true;
+  const message = send(messageBy(ben.id, groupId, "x".repeat(100_000)));
+  for (let sent = 0; sent <= 2 * BACKLOG_BYTES; sent += 100_000) bens.say(message);
+  expect(await bens.closeCode).toBeOneOf([1006, 1013]);
+  disk.resolve();
 });
 
 test("a device's oldest socket gives way past the limit", async () => {

@@ -11,11 +11,13 @@ import { pushChanges } from "../sync/push";
 import { Connections, POLICY_VIOLATION } from "./connections";
 import type { Socket } from "./connections";
 
+/** Of unanswered messages one way, and of unread ones the other. */
+export const BACKLOG_BYTES = 4 * 1024 * 1024;
 export const SOCKET_LIMITS = {
   maxPayloadLength: BODY_BYTES,
   /** In seconds. Bun pings a quiet socket, and closes one that doesn't answer. */
   idleTimeout: 120,
-  backpressureLimit: 4 * BODY_BYTES,
+  backpressureLimit: BACKLOG_BYTES,
   closeOnBackpressureLimit: true,
 };
 export const MESSAGES_PER_DEVICE: Rate = { times: 3000, seconds: 60 };
@@ -98,8 +100,14 @@ export function createSockets({ db, flushed, ledger, signals, limiter, log, now 
       socket.data.helloTimer = setTimeout(giveUp, HELLO_WITHIN_MS);
     },
     receive(socket, raw) {
+      const { data } = socket;
+      data.backlog += raw.length;
+      if (data.backlog > BACKLOG_BYTES) return socket.close(TRY_AGAIN_LATER, "Too many messages.");
       // One at a time, so that chat keeps the order in which it was sent.
-      socket.data.answered = socket.data.answered.then(() => handle(socket, raw));
+      data.answered = data.answered.then(() => {
+        data.backlog -= raw.length;
+        return handle(socket, raw);
+      });
     },
     closed(socket) {
       clearTimeout(socket.data.helloTimer);
