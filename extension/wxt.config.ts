@@ -48,7 +48,7 @@ export default defineConfig({
   hooks: {
     "build:publicAssets"(_wxt, files) {
       const square = readFileSync(new URL("../app/assets/icon.svg", import.meta.url), "utf8");
-      const drawing = square.replace('id="ground"', 'rx="224"');
+      const drawing = square.replace('id="ground"', 'rx="230"');
       for (const size of ICON_SIZES) {
         const png = new Resvg(drawing, { fitTo: { mode: "width", value: size } }).render().asPng();
         files.push({ relativeDest: `icon/${size}.png`, contents: png as unknown as string });

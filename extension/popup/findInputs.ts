@@ -75,6 +75,8 @@ export function findInputs(url: string, edits: Edits): FindInputs {
         [brand, metadata.brand ?? ""],
       ];
       for (const [control, value] of values) if (!(control.name in edits)) control.value = value;
+      // With the caret at its end, a long title would show only its last lines.
+      if (!("title" in edits)) title.setSelectionRange(0, 0);
       imageUrl = metadata.imageUrl;
       if (imageUrl) picture.src = imageUrl;
     },

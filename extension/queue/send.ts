@@ -1,7 +1,7 @@
 import { unreadLink } from "@finds/core/metadata/linkMetadata";
 import type { Change } from "@finds/core/records/types";
 import { apiFor } from "../account/api";
-import { fetchMetadata } from "../account/lookups";
+import { fetchGroups, fetchMetadata } from "../account/lookups";
 import { clockOffset } from "../account/stored";
 import type { Account } from "../account/stored";
 import { discard, keep, queuedFinds } from "./queue";
@@ -11,7 +11,10 @@ import type { QueuedFind } from "./queue";
 async function withDetails(account: Account, queued: QueuedFind): Promise<QueuedFind> {
   const { find } = queued;
   if (!find.url || find.title !== unreadLink(find.url).title) return queued;
-  const page = await fetchMetadata(account, find.url);
+  // Once the server is known to answer, one link that it fails on mustn't hold up the queue.
+  await (await apiFor(account)).call("/health");
+  const page = await fetchMetadata(account, find.url).catch(() => null);
+  if (!page) return queued;
   const { priceMinor, currency } = find.priceMinor === null ? page : find;
   const details = {
     type: priceMinor === null ? find.type : "product",
@@ -33,8 +36,10 @@ async function send(account: Account, queued: QueuedFind): Promise<void> {
 
   // Only the find's own result counts: if its collection has gone, it belongs in Unsorted.
   const [result] = results;
-  if (result?.status === "ok") await discard(queued);
-  else await keep({ ...queued, refusal: result?.error.message });
+  if (result?.status === "ok") return discard(queued);
+  await keep({ ...queued, refusal: result?.error.message });
+  // The usual reason is a group that the person is no longer in, which shouldn't be offered again.
+  await fetchGroups(account);
 }
 
 /** Sends what waits, in order. Repeating a push is harmless, so any step may be interrupted. */

@@ -24,23 +24,17 @@
 }
 :root {
   color-scheme: light dark;
+  scroll-padding-bottom: 80px;
+  scrollbar-width: thin;
   scrollbar-color: var(--fieldOutline) transparent;
 }
 
-/* Browsers give a popup at most 600 px, so the fields scroll between the header and the button. */
 body {
   width: 380px;
-  max-height: 600px;
   background: var(--background);
   color: var(--text);
   font: var(--font-body);
   overflow-wrap: anywhere;
-}
-body,
-form {
-  display: flex;
-  flex-direction: column;
-  min-height: 0;
 }
 
 header {
@@ -66,18 +60,21 @@ h2 {
 strong {
   font-weight: 600;
 }
+/* A popup is at most 600 px high, and less on a small screen. The main button stays in view. */
 footer {
+  position: sticky;
+  bottom: 0;
+  background: var(--background);
   display: grid;
   gap: var(--space-sm);
   padding: var(--space-sm) var(--space-lg) var(--space-lg);
 }
 
 .fields {
-  display: grid;
+  display: flex;
+  flex-direction: column;
   gap: var(--space-md);
   padding: var(--space-xs) var(--space-lg);
-  overflow-y: auto;
-  scrollbar-width: thin;
 }
 .row {
   display: grid;
@@ -116,7 +113,9 @@ footer {
     flex: 1;
   }
   & textarea {
-    height: 52px;
+    min-height: 52px;
+    max-height: 74px;
+    field-sizing: content;
     padding: var(--space-xs) var(--space-sm);
     border: none;
     font: var(--font-strong);
@@ -169,8 +168,7 @@ footer {
   display: grid;
   justify-items: center;
   gap: var(--space-sm);
-  padding: var(--space-xl) var(--space-xl);
-  overflow-y: auto;
+  padding: var(--space-xl);
   text-align: center;
   & .main {
     margin-top: var(--space-sm);
