@@ -5,8 +5,8 @@ import { ownFields } from "./text/fields";
 export interface FindChange {
   /** Its own row before and after the batch, if that was written. */
   row?: { before: Find | null; after: Find | null };
-  /** A comment or file name. */
-  attachments?: true;
+  /** What each changed comment or file name was before. Blank for a new one. */
+  attachments?: string[];
   reactions?: true;
   filings?: true;
 }
@@ -45,18 +45,27 @@ export function changedFinds(rows: readonly RowChange[]): Map<string, GroupChang
       }
     } else if (table === "files" || table === "messages") {
       const [was, is] = attachedText(row);
-      for (const record of [before, after]) {
-        if (record?.findId && was !== is) of(record.groupId, record.findId).attachments = true;
+      const moved = before?.findId !== after?.findId || before?.groupId !== after?.groupId;
+      for (const record of was !== is || moved ? [before, after] : []) {
+        if (record?.findId) (of(record.groupId, record.findId).attachments ??= []).push(was ?? "");
       }
     }
   }
   return groups;
 }
 
-const textOf = (find: Find): string => JSON.stringify([find.title, ownFields(find)]);
+const textsOf = (find: Find): string[] => [find.title, ...ownFields(find).map(({ text }) => text)];
 
 export function changesText({ row, attachments }: FindChange): boolean {
   if (attachments) return true;
   if (!row) return false;
-  return !row.before || !row.after || textOf(row.before) !== textOf(row.after);
+  if (!row.before || !row.after) return true;
+  return JSON.stringify(textsOf(row.before)) !== JSON.stringify(textsOf(row.after));
+}
+
+/** Text that the change may have removed. */
+export function formerTexts({ row, attachments = [] }: FindChange): string[] {
+  const kept = row?.before && row.after ? textsOf(row.after) : [];
+  const own = row?.before ? textsOf(row.before).filter((text) => !kept.includes(text)) : [];
+  return own.concat(attachments);
 }

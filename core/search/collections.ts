@@ -4,7 +4,8 @@ import { FindSet } from "./columns/findSet";
 import type { LabelBlock } from "./columns/kinds";
 import type { CollectionLink } from "./columns/memory";
 import { UNSORTED } from "./query";
-import type { Scope, ScopedGroup } from "./scope";
+import type { Scope } from "./scope";
+import type { ScopedGroup } from "./tables";
 
 /** These collections and all below them. A cycle, which a device can briefly hold, ends too. */
 function withDescendants(

@@ -1,4 +1,5 @@
 import punycode from "punycode/";
+import { groupBy } from "../lists";
 import { countByCollection } from "./collections";
 import {
   FIND_COLUMNS,
@@ -30,31 +31,42 @@ export async function countLabels(
 ): Promise<Counts> {
   const counts: Counts = new Map();
   (await scope.read(column)).forEach((rowsOf, block) => {
-    if (finds.count(block, 1) === 0) return;
-    for (const [label, rows] of rowsOf) {
+    if (!finds.hasAny(block, 1)) return;
+    rowsOf.forEach((rows, label) => {
       const count = finds.countAmong(block, rows);
       if (count > 0) addTo(counts, label, count);
-    }
+    });
   });
   return counts;
 }
 
-export function largestFirst(counts: Counts): FacetValue[] {
-  return [...counts]
-    .filter(([, count]) => count > 0)
-    .map(([value, count]) => ({ value, count }))
-    .sort((a, b) => b.count - a.count || byCodePoint(a.value, b.value));
+function byCount(a: FacetValue, b: FacetValue): number {
+  return b.count - a.count || byCodePoint(a.value, b.value);
+}
+
+export function largestFirst(counts: Counts, limit = Infinity): FacetValue[] {
+  // Sorting bare numbers is cheap, and spares most values the slower sort.
+  const sizes = Int32Array.from(counts.values()).sort();
+  const least = Math.max(1, sizes[sizes.length - limit] ?? 0);
+  const values: FacetValue[] = [];
+  counts.forEach((count, value) => count >= least && values.push({ value, count }));
+  return values.sort(byCount).slice(0, limit);
 }
 
 /** Adds up the spellings of each brand or tag under the commonest one. */
 function bySpelling(column: LabelColumn): Counter {
   return async (scope, finds) => {
-    const spellings = new Map<string, string>();
-    const counts: Counts = new Map();
-    for (const { value, count } of largestFirst(await countLabels(scope, finds, column))) {
-      const key = labelKey(value);
-      if (!spellings.has(key)) spellings.set(key, value);
-      addTo(counts, spellings.get(key) as string, count);
+    const counts = await countLabels(scope, finds, column);
+    const spellings = groupBy(counts.keys(), labelKey);
+    for (const alike of spellings.values()) {
+      if (alike.length === 1) continue;
+      const [commonest, ...others] = alike
+        .map((value) => ({ value, count: counts.get(value) ?? 0 }))
+        .sort(byCount) as [FacetValue, ...FacetValue[]];
+      for (const { value, count } of others) {
+        addTo(counts, commonest.value, count);
+        counts.delete(value);
+      }
     }
     return counts;
   };
@@ -74,10 +86,12 @@ const COUNTERS: Record<FacetName, Counter> = {
   },
   async domains(scope, finds) {
     const exact = await countLabels(scope, finds, FIND_COLUMNS.domain);
-    const counts: Counts = new Map();
-    for (const [domain, count] of exact) {
-      for (const site of withParentDomains(domain)) if (exact.has(site)) addTo(counts, site, count);
-    }
+    const counts = new Map(exact);
+    exact.forEach((count, domain) => {
+      for (const site of withParentDomains(domain)) {
+        if (site !== domain && exact.has(site)) addTo(counts, site, count);
+      }
+    });
     return counts;
   },
   brands: bySpelling(FIND_COLUMNS.brand),
@@ -95,12 +109,12 @@ function bothSpellings(domain: string): string {
   }
 }
 
-function containing(name: FacetName, values: FacetValue[], facetText: string): FacetValue[] {
+function containing(name: FacetName, counts: Counts, facetText: string): Counts {
   const sought = labelKey(facetText);
-  if (!sought || !(name === "domains" || name === "brands" || name === "tags")) return values;
-  return values.filter(({ value }) =>
-    labelKey(name === "domains" ? bothSpellings(value) : value).includes(sought),
-  );
+  if (!sought || !(name === "domains" || name === "brands" || name === "tags")) return counts;
+  const holds = (value: string): boolean =>
+    labelKey(name === "domains" ? bothSpellings(value) : value).includes(sought);
+  return new Map([...counts].filter(([value]) => holds(value)));
 }
 
 /** Each facet counts the finds that pass every filter but its own. */
@@ -115,11 +129,8 @@ export async function facetsOf(
     const without = { ...query, [field]: null };
     const scope = library.scopeOf(without);
     const finds = query[field] ? await matchingFinds(scope, without) : matching;
-    const values = largestFirst(await COUNTERS[name](scope, finds));
-    facets[name] = containing(name, values, query.facetText ?? "").slice(
-      0,
-      SEARCH_LIMITS.facetValues,
-    );
+    const counts = containing(name, await COUNTERS[name](scope, finds), query.facetText ?? "");
+    facets[name] = largestFirst(counts, SEARCH_LIMITS.facetValues);
   }
   return facets;
 }

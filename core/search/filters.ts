@@ -81,15 +81,10 @@ async function withReaction(scope: Scope, { emoji, count }: ReactionCount): Prom
   return finds;
 }
 
-/** The live finds of the scope that pass every filter of the query. Cheap filters go first. */
+/** The live finds of the scope that pass every filter of the query. Text costs most, so it goes last. */
 export async function matchingFinds(scope: Scope, query: SearchQuery): Promise<FindSet> {
   const { text, foundFrom, foundBefore, price } = query;
   const finds = await scope.withValue(FIND_COLUMNS.foundAt);
-  if (text) {
-    const { matching, excluded } = await scope.withText(text);
-    if (matching) finds.keep(matching);
-    if (excluded) finds.drop(excluded);
-  }
   for (const name of LIST_NAMES) {
     const [wanted, unwanted] = [query[name], query.not?.[name]];
     if (wanted?.length) finds.keep(await LIST_FILTERS[name](scope, finds, wanted));
@@ -111,5 +106,6 @@ export async function matchingFinds(scope: Scope, query: SearchQuery): Promise<F
     const circle = query[filter];
     if (circle) await keepNear(scope, finds, filter, circle);
   }
+  if (text) await scope.textFilter(text).narrow(finds);
   return finds;
 }

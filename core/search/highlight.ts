@@ -32,8 +32,12 @@ function endOfMatch(text: string, word: Word, sought: SoughtWord): number {
 /** In the order of the text. */
 export function occurrencesIn(text: string, terms: readonly Term[]): Occurrence[] {
   const occurrences: Occurrence[] = [];
+  // Most fields don't match at all, and folding is much quicker than splitting into words.
+  const folded = fold(text);
+  const possible = terms.filter(([first]) => first && folded.includes(first.text));
+  if (possible.length === 0) return occurrences;
   wordsOf(text).forEach(({ start }, first, words) => {
-    for (const term of terms) {
+    for (const term of possible) {
       if (!term.every((sought, at) => fits(sought, words[first + at]))) continue;
       const last = term.length - 1;
       const end = endOfMatch(text, words[first + last] as Word, term[last] as SoughtWord);

@@ -2,7 +2,7 @@ import { liveRecords } from "../db/records";
 import type { Db } from "../db/schema";
 import { groupBy } from "../lists";
 import type { Find, Records, RowChange } from "../records/types";
-import { changedFinds, changesText } from "./changedFinds";
+import { changedFinds, changesText, formerTexts } from "./changedFinds";
 import type { FindChange } from "./changedFinds";
 import { countReactions, FILED_IN, FIND_COLUMNS, REACTION_COLUMNS } from "./columns/definitions";
 import type { Column } from "./columns/definitions";
@@ -12,6 +12,7 @@ import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
 import { attachedFields, ownFields } from "./text/fields";
 import { textIndex } from "./text/fts5";
+import { forgetWords, learnWords } from "./text/lexicon";
 import { wordsOf } from "./text/words";
 
 interface SlotChange extends FindChange {
@@ -23,6 +24,7 @@ const findColumns: Column<Find>[] = Object.values(FIND_COLUMNS);
 
 const isNew = ({ row }: FindChange): boolean => row?.before === null && row.after !== null;
 const isGone = ({ row }: FindChange): boolean => row?.after === null;
+const words = (text: string): string[] => wordsOf(text).map((word) => word.text);
 const idsOf = (changes: readonly SlotChange[]): string[] => changes.map(({ findId }) => findId);
 
 function sameValue(a: unknown, b: unknown): boolean {
@@ -79,13 +81,17 @@ async function updateText(tx: Db, group: IndexedGroup, changes: SlotChange[]): P
   const unwritten = await liveRecords(tx, "finds", "id", idsOf(live.filter(({ row }) => !row)));
   const stored = new Map(unwritten.map((find) => [find.id, find]));
   const attached = await attachedFields(tx, idsOf(live));
-  const words = (text: string): string[] => wordsOf(text).map((word) => word.text);
   const entries = live.map(({ findId, slot, row }) => {
     const find = (row?.after ?? stored.get(findId)) as Find;
     const fields = [...ownFields(find), ...(attached.get(findId) ?? [])];
     return { slot, title: words(find.title), fields: fields.map(({ text }) => words(text)) };
   });
   await textIndex.add(tx, group.number, entries);
+  const used = new Set<string>();
+  for (const { title, fields } of entries) {
+    for (const field of [title, ...fields]) for (const word of field) used.add(word);
+  }
+  await learnWords(tx, group.number, used);
 }
 
 async function updateGroup(tx: Db, groupId: string, finds: Map<string, FindChange>): Promise<void> {
@@ -97,6 +103,7 @@ async function updateGroup(tx: Db, groupId: string, finds: Map<string, FindChang
   const changes = slots.map(([findId, slot]) => ({ ...finds.get(findId), findId, slot }));
   await updateColumns(tx, group, changes);
   await updateText(tx, group, changes.filter(changesText));
+  await forgetWords(tx, group.number, [...finds.values()].flatMap(formerTexts).flatMap(words));
   await releaseSlots(tx, group, idsOf(changes.filter(isGone)));
 }
 
@@ -114,8 +121,9 @@ export async function dropGroupFromSearchIndex(tx: Db, groupId: string): Promise
     .returning("number")
     .executeTakeFirst();
   if (!group) return;
-  await tables.deleteFrom("searchSlots").where("groupNumber", "=", group.number).execute();
-  await tables.deleteFrom("searchColumns").where("groupNumber", "=", group.number).execute();
+  for (const table of ["searchSlots", "searchColumns", "searchWords"] as const) {
+    await tables.deleteFrom(table).where("groupNumber", "=", group.number).execute();
+  }
   await textIndex.removeGroup(tx, group.number);
 }
 

@@ -29,7 +29,7 @@ async function bestOfTier(
 
   const blocks: { block: number; lowest: number }[] = [];
   for (let block = scope.blocks - 1; block >= 0; block--) {
-    if (finds.count(block, 1) > 0) blocks.push({ block, lowest: order.lowestIn(block) });
+    if (finds.hasAny(block, 1)) blocks.push({ block, lowest: order.lowestIn(block) });
   }
   blocks.sort((a, b) => a.lowest - b.lowest);
 

@@ -3,22 +3,8 @@ import type { Column, LabelColumn, NumberColumn } from "./columns/definitions";
 import { FindSet } from "./columns/findSet";
 import { blockCount } from "./columns/memory";
 import type { CollectionLink, ColumnMemory } from "./columns/memory";
-import type { IndexedGroup } from "./tables";
-import { textIndex } from "./text/fts5";
-import { termsOf } from "./text/terms";
-import type { Term } from "./text/terms";
-
-export interface ScopedGroup extends IndexedGroup {
-  firstBlock: number;
-  blocks: number;
-}
-
-export interface TextFinds {
-  /** Null when no word is required. */
-  matching: FindSet | null;
-  inTitle: FindSet | null;
-  excluded: FindSet | null;
-}
+import type { IndexedGroup, ScopedGroup } from "./tables";
+import { TextFilter } from "./text/textFilter";
 
 /** The groups that one request searches, with their blocks laid end to end. */
 export class Scope {
@@ -27,7 +13,7 @@ export class Scope {
   readonly blocks: number = 0;
   private readonly memory: ColumnMemory;
   private readonly columns = new Map<Column, Promise<unknown[]>>();
-  private readonly texts = new Map<string, Promise<TextFinds>>();
+  private readonly texts = new Map<string, TextFilter>();
 
   constructor(db: Db, memory: ColumnMemory, groups: readonly IndexedGroup[]) {
     this.db = db;
@@ -73,31 +59,10 @@ export class Scope {
     return finds;
   }
 
-  /** Facets and insights ask for the same text many times, so treat the sets as read-only. */
-  withText(text: string): Promise<TextFinds> {
-    if (!this.texts.has(text)) this.texts.set(text, this.matchText(text));
-    return this.texts.get(text) as Promise<TextFinds>;
-  }
-
-  private async matchText(text: string): Promise<TextFinds> {
-    const terms = termsOf(text);
-    const [matching, inTitle] = await this.matchTerms(terms.required, "all");
-    const [excluded] = await this.matchTerms(terms.excluded, "any");
-    return { matching, inTitle, excluded };
-  }
-
-  private async matchTerms(
-    terms: readonly Term[],
-    needs: "all" | "any",
-  ): Promise<[anywhere: FindSet, inTitle: FindSet] | [null, null]> {
-    if (terms.length === 0) return [null, null];
-    const [anywhere, inTitle] = [this.none(), this.none()];
-    const matches = await textIndex.match(this.db, this.groupNumbers, terms, needs);
-    matches.forEach(({ slots, titleSlots }, at) => {
-      const { firstBlock } = this.groups[at] as ScopedGroup;
-      anywhere.add(firstBlock, slots);
-      inTitle.add(firstBlock, titleSlots);
-    });
-    return [anywhere, inTitle];
+  /** Facets and insights ask about the same text many times. */
+  textFilter(text: string): TextFilter {
+    const filter = this.texts.get(text) ?? new TextFilter(this.db, this.groups, this.none(), text);
+    this.texts.set(text, filter);
+    return filter;
   }
 }

@@ -58,8 +58,7 @@ export async function tiersOf(
   if (sort === "oldest") {
     take(FIRST, finds, await byColumn(scope, FIND_COLUMNS.foundAt, 1));
   } else if (sort === "relevance") {
-    const { inTitle } = await scope.withText(query.text ?? "");
-    if (inTitle) take(FIRST, inTitle.copy(), newest);
+    take(FIRST, scope.textFilter(query.text ?? "").inTitle.copy(), newest);
   } else if (sort === "reactions") {
     const { reactionTotal } = REACTION_COLUMNS;
     const order = await byColumn(scope, reactionTotal, -1);

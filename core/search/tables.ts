@@ -12,9 +12,16 @@ export interface IndexedGroup {
   version: number;
 }
 
+/** A group's place among the blocks of one search. */
+export interface ScopedGroup extends IndexedGroup {
+  firstBlock: number;
+  blocks: number;
+}
+
 interface IndexTables extends SharedTables {
   searchGroups: Omit<IndexedGroup, "number"> & { number: Generated<number> };
   searchSlots: { groupNumber: number; findId: string; slot: number };
+  searchWords: { groupNumber: number; spelling: string };
   searchColumns: {
     groupNumber: number;
     name: string;

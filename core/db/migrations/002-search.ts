@@ -30,16 +30,18 @@ export async function createSearchIndex(db: Kysely<unknown>): Promise<void> {
     .addPrimaryKeyConstraint("searchColumns_key", ["groupNumber", "name", "block"])
     .execute();
 
-  // A term is five characters of group and then a word, so these prefixes are one and two letters.
-  const statements = [
-    sql`create virtual table searchText using fts5(
-      terms, content='', contentless_delete=1, tokenize='ascii', prefix='6 7')`,
-    sql`create virtual table searchReversed using fts5(
-      terms, content='', contentless_delete=1, tokenize='ascii', detail=none)`,
-    sql`create virtual table searchTextTerms using fts5vocab(searchText, row)`,
-    sql`create virtual table searchReversedTerms using fts5vocab(searchReversed, row)`,
-    sql`insert into searchText(searchText, rank) values ('usermerge', 2)`,
-    sql`insert into searchReversed(searchReversed, rank) values ('usermerge', 2)`,
-  ];
-  for (const statement of statements) await statement.execute(db);
+  await db.schema
+    .createTable("searchWords")
+    .addColumn("groupNumber", "integer", (column) => column.notNull())
+    .addColumn("spelling", "text", (column) => column.notNull())
+    .addPrimaryKeyConstraint("searchWords_key", ["groupNumber", "spelling"])
+    .modifyEnd(sql`without rowid`)
+    .execute();
+
+  // A term is five characters of group and then a word, so these prefixes are one to three letters.
+  await sql`
+    create virtual table searchText using fts5(
+      terms, content='', contentless_delete=1, tokenize='ascii', prefix='6 7 8')
+  `.execute(db);
+  await sql`insert into searchText(searchText, rank) values ('usermerge', 2)`.execute(db);
 }

@@ -27,7 +27,11 @@ const listed = (value: string | null): string[] => (value === null ? [] : [value
 
 /** `shop.art.example`, `art.example` and `example`. */
 export function withParentDomains(domain: string): string[] {
-  return domain.split(".").map((_, at, parts) => parts.slice(at).join("."));
+  const domains = [domain];
+  for (let dot = domain.indexOf("."); dot >= 0; dot = domain.indexOf(".", dot + 1)) {
+    domains.push(domain.slice(dot + 1));
+  }
+  return domains;
 }
 
 function oneSpellingEach(tags: string[]): string[] {

@@ -100,6 +100,13 @@ export class FindSet {
     return count;
   }
 
+  hasAny(firstBlock: number, blocks: number): boolean {
+    for (let at = firstBlock * BLOCK_WORDS; at < (firstBlock + blocks) * BLOCK_WORDS; at++) {
+      if (this.words[at] !== 0) return true;
+    }
+    return false;
+  }
+
   count(firstBlock = 0, blocks = this.words.length / BLOCK_WORDS): number {
     const { words } = this;
     let count = 0;

@@ -1,6 +1,7 @@
 import type { Db } from "../../db/schema";
 import { byCodePoint } from "./fold";
 import { textIndex } from "./fts5";
+import { wordsLike } from "./lexicon";
 import { termsOf } from "./terms";
 import { letterCount } from "./words";
 
@@ -17,27 +18,16 @@ function oneEditApart(first: string, second: string): boolean {
   return sameAfter(1, 1) || (a[at] === b[at + 1] && a[at + 1] === b[at] && sameAfter(2, 2));
 }
 
-async function findsWith(
-  db: Db,
-  groups: readonly number[],
-  text: string,
-  prefix: boolean,
-): Promise<number> {
-  const matches = await textIndex.match(db, groups, [[{ text, prefix }]], "all");
-  return matches.reduce((count, { slots }) => count + slots.length, 0);
-}
-
 async function commonestNeighbour(
   db: Db,
   groups: readonly number[],
   word: string,
 ): Promise<string | undefined> {
-  const like = new Set(await textIndex.wordsLike(db, groups, word));
+  const like = new Set(await wordsLike(db, groups, word));
   const neighbours = [...like].filter((other) => oneEditApart(word, other)).sort(byCodePoint);
-  if (neighbours.length < 2) return neighbours[0];
-  const counts: number[] = [];
-  for (const other of neighbours) counts.push(await findsWith(db, groups, other, false));
-  return neighbours[counts.indexOf(Math.max(...counts))];
+  if (neighbours.length === 0) return undefined;
+  const counts = await textIndex.findCounts(db, groups, neighbours);
+  return neighbours[counts.indexOf(Math.max(1, ...counts))];
 }
 
 /** The text with its unknown words mended, or null if none is. Phrases and exclusions stay. */
@@ -46,11 +36,16 @@ export async function correctText(
   groups: readonly number[],
   text: string,
 ): Promise<string | null> {
+  const words = termsOf(text)
+    .required.flat()
+    .filter((word) => word.prefix && letterCount(word.text) >= FEWEST_LETTERS);
+  if (words.length === 0) return null;
+  const typed = words.map((word) => word.text);
+  const unknown = await textIndex.absentWords(db, groups, typed, "start");
   let corrected = "";
   let copied = 0;
-  for (const word of termsOf(text).required.flat()) {
-    if (!word.prefix || word.start < copied || letterCount(word.text) < FEWEST_LETTERS) continue;
-    if ((await findsWith(db, groups, word.text, true)) > 0) continue;
+  for (const word of words) {
+    if (!unknown.includes(word.text) || word.start < copied) continue;
     const neighbour = await commonestNeighbour(db, groups, word.text);
     if (neighbour === undefined) continue;
     corrected += text.slice(copied, word.start) + neighbour;

@@ -47,6 +47,6 @@ export function labelKey(label: string): string {
 /** Unlike `<`, which puts characters past U+FFFF before those from U+E000. */
 export function byCodePoint(a: string, b: string): number {
   let at = 0;
-  while (at < a.length && a[at] === b[at]) at++;
+  while (at < a.length && a.charCodeAt(at) === b.charCodeAt(at)) at++;
   return (a.codePointAt(at) ?? -1) - (b.codePointAt(at) ?? -1);
 }

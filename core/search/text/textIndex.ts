@@ -27,8 +27,15 @@ export interface TextIndex {
     terms: readonly Term[],
     needs: "all" | "any",
   ): Promise<TextMatches[]>;
-  /** Words of these groups, among them every one that is one edit away from `word`. */
-  wordsLike(db: Db, groups: readonly number[], word: string): Promise<string[]>;
+  /** Those of `words` that no find of these groups holds, as a whole word or as a word's start. */
+  absentWords(
+    db: Db,
+    groups: readonly number[],
+    words: readonly string[],
+    as: "whole" | "start",
+  ): Promise<string[]>;
+  /** For each of `words`, how many finds of these groups hold it whole. */
+  findCounts(db: Db, groups: readonly number[], words: readonly string[]): Promise<number[]>;
   /** One short step of upkeep. True while there is more to do. */
   tidy(tx: Db): Promise<boolean>;
 }

@@ -22,6 +22,7 @@ const WORD = new RegExp(
 );
 const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, "u");
 const ASCII_WORD = /[a-zA-Z0-9]+/g;
+const PLAIN_WORD = /^[a-z0-9]+$/;
 const NOT_ASCII = /[\u0080-\uFFFF]/;
 
 export function isUnspaced(word: string): boolean {
@@ -37,6 +38,12 @@ function asciiWords(text: string): Word[] {
   return words;
 }
 
+/** Folding can leave nothing of a run of letters, or split it: ½ becomes 1⁄2. */
+function foldedParts(run: string): string[] {
+  const folded = fold(run);
+  return folded === run || PLAIN_WORD.test(folded) ? [folded] : (folded.match(WORD) ?? []);
+}
+
 /** The same for stored and typed text, which is what makes them comparable. */
 export function wordsOf(text: string): Word[] {
   if (!NOT_ASCII.test(text)) return asciiWords(text);
@@ -44,9 +51,7 @@ export function wordsOf(text: string): Word[] {
   for (let run = WORD.exec(text); run; run = WORD.exec(text)) {
     const start = run.index;
     const end = start + run[0].length;
-    const folded = fold(run[0]);
-    // Folding can leave nothing of a run, or split it: ½ becomes 1⁄2.
-    const parts = NOT_ASCII.test(run[0]) ? (folded.match(WORD) ?? []) : [folded];
+    const parts = foldedParts(run[0]);
     WORD.lastIndex = end;
     for (const part of parts) {
       const previous = words[words.length - 1];

@@ -1,0 +1,70 @@
+import { sql } from "kysely";
+import { ROWS_PER_STATEMENT } from "../../db/records";
+import type { Db } from "../../db/schema";
+import { inChunks } from "../../lists";
+import { indexTables } from "../tables";
+import { textIndex } from "./fts5";
+import { letterCount } from "./words";
+
+// Each group's words, forwards and backwards, to look up a typo's neighbours by either end.
+// FTS5's own vocabulary table can't serve: SQLite 3.55 scans all of it for any range of terms.
+
+/** A shorter word is never a typo's neighbour. */
+const FEWEST_LETTERS = 3;
+const BACKWARDS = "<";
+const LAST_CHARACTER = "\u{10FFFF}";
+
+function reversed(word: string): string {
+  let backwards = "";
+  for (const character of word) backwards = character + backwards;
+  return backwards;
+}
+
+const listable = (words: Iterable<string>): string[] =>
+  [...words].filter((word) => word.length >= FEWEST_LETTERS && letterCount(word) >= FEWEST_LETTERS);
+const spellingsOf = (words: string[]): string[] =>
+  words.concat(words.map((word) => BACKWARDS + reversed(word)));
+
+export async function learnWords(tx: Db, group: number, words: Set<string>): Promise<void> {
+  const spellings = JSON.stringify(spellingsOf(listable(words)));
+  await sql`
+    insert or ignore into searchWords select ${group}, value from json_each(${spellings}) order by 2
+  `.execute(tx);
+}
+
+/** Drops those that no find holds any more, so that deleted text doesn't live on here. */
+export async function forgetWords(tx: Db, group: number, words: string[]): Promise<void> {
+  if (words.length === 0) return;
+  const unused = await textIndex.absentWords(tx, [group], listable(new Set(words)), "whole");
+  for (const spellings of inChunks(spellingsOf(unused), ROWS_PER_STATEMENT)) {
+    await indexTables(tx)
+      .deleteFrom("searchWords")
+      .where("groupNumber", "=", group)
+      .where("spelling", "in", spellings)
+      .execute();
+  }
+}
+
+/** One edit spares the first half of a word or the second, unless it swaps across the middle. */
+export async function wordsLike(
+  db: Db,
+  groups: readonly number[],
+  word: string,
+): Promise<string[]> {
+  const letters = Array.from(word);
+  const middle = letters.length >> 1;
+  const part = (from: number, to?: number): string => letters.slice(from, to).join("");
+  const swapped = part(0, middle - 1) + reversed(part(middle - 1, middle + 1)) + part(middle + 1);
+  const starts = [part(0, middle), swapped, BACKWARDS + reversed(part(middle))];
+  const { rows } = await sql<{ spellings: string | null }>`
+    select group_concat(spelling) as spellings
+    from json_each(${JSON.stringify(groups)}) as searched
+    cross join json_each(${JSON.stringify(starts)}) as start
+    cross join searchWords
+    where groupNumber = searched.value
+      and spelling >= start.value and spelling <= start.value || ${LAST_CHARACTER}
+      and length(spelling) between ${letters.length - 1} and ${letters.length + 2}
+  `.execute(db);
+  const spellings = [...new Set(rows[0]?.spellings?.split(","))];
+  return spellings.map((each) => (each.startsWith(BACKWARDS) ? reversed(each.slice(1)) : each));
+}
