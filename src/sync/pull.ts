@@ -4,6 +4,7 @@ import type { Db } from "@finds/core/db/schema";
 import { groupBy } from "@finds/core/lists";
 import { TABLE_NAMES } from "@finds/core/records/tables";
 import type { TableName } from "@finds/core/records/types";
+import { precompiled } from "../db/precompiled";
 import { decodeCursor, encodeCursor } from "./cursor";
 import type { Positions } from "./cursor";
 import type { Ledger } from "./ledger";
@@ -26,18 +27,36 @@ interface Stream {
   introduction: Address[];
 }
 
+const membershipsOf = precompiled((db, { userId }: { userId: string }) =>
+  db.selectFrom("memberships").select(["id", "groupId"]).where("userId", "=", userId),
+);
+
+const streamRowsOf = precompiled((db, { userId, personal }: { userId: string; personal: string }) => {
+  const groupIds = db.selectFrom("memberships").select("groupId").where("userId", "=", userId);
+  const streams = syncTables(db).selectFrom("streams").selectAll();
+  return streams.where("key", "=", personal).unionAll(streams.where("key", "in", groupIds));
+});
+
+const entriesAfter = precompiled(
+  (db, page: { userId: string; stream: number; seen: number; limit: number }) =>
+    syncTables(db)
+      .selectFrom("streamEntries")
+      .select(["seq", "tableName", "recordId", "size"])
+      .where("stream", "=", page.stream)
+      .where("seq", ">", page.seen)
+      .where((eb) => eb.or([eb("audience", "is", null), eb("audience", "=", page.userId)]))
+      .orderBy("seq")
+      .limit(page.limit),
+);
+
+const revocationsOf = precompiled((db, { userId }: { userId: string }) =>
+  syncTables(db).selectFrom("revocations").select("groupId").where("userId", "=", userId),
+);
+
 async function streamsOf(tx: Db, userId: string): Promise<Stream[]> {
-  const memberships = await tx
-    .selectFrom("memberships")
-    .select(["id", "groupId"])
-    .where("userId", "=", userId)
-    .execute();
+  const memberships = await membershipsOf(tx, { userId });
   const membershipIds = new Map(memberships.map(({ id, groupId }) => [groupId, id]));
-  const streams = await syncTables(tx)
-    .selectFrom("streams")
-    .selectAll()
-    .where("key", "in", [personalStream(userId), ...membershipIds.keys()])
-    .execute();
+  const streams = await streamRowsOf(tx, { userId, personal: personalStream(userId) });
   return streams.map(({ number, head, key }) => {
     const membershipId = membershipIds.get(key);
     const introduction: Address[] = membershipId
@@ -71,15 +90,8 @@ async function nextPage(tx: Db, userId: string, since: Positions): Promise<Page>
   for (const { number, head, seen, introduction } of streams) {
     let reached = seen;
     if (seen < head && !isFull()) {
-      const entries = await syncTables(tx)
-        .selectFrom("streamEntries")
-        .select(["seq", "tableName", "recordId", "size"])
-        .where("stream", "=", number)
-        .where("seq", ">", seen)
-        .where((eb) => eb.or([eb("audience", "is", null), eb("audience", "=", userId)]))
-        .orderBy("seq")
-        .limit(RECORDS_PER_PULL - records)
-        .execute();
+      const limit = RECORDS_PER_PULL - records;
+      const entries = await entriesAfter(tx, { userId, stream: number, seen, limit });
       if (seen === 0) page.addresses.push(...introduction);
       for (const entry of entries) {
         if (isFull()) break;
@@ -101,8 +113,8 @@ async function recordsAt(tx: Db, addresses: Address[]): Promise<PullReply["chang
   const changes = {} as PullReply["changes"];
   for (const table of TABLE_NAMES) {
     const ids = [...new Set(byTable.get(table)?.map((address) => address.recordId))];
-    const versions = await storedVersions(tx, table, ids);
-    changes[table] = ids.flatMap((id) => versions.get(id) ?? []);
+    const versions = ids.length > 0 ? await storedVersions(tx, table, ids) : undefined;
+    changes[table] = ids.flatMap((id) => versions?.get(id) ?? []);
   }
   return changes;
 }
@@ -117,11 +129,7 @@ export async function pullChanges(
   const seen = decodeCursor(since, epoch);
   return ledger.db.transaction().execute(async (tx) => {
     const { addresses, positions, remaining } = await nextPage(tx, userId, seen);
-    const revoked = await syncTables(tx)
-      .selectFrom("revocations")
-      .select("groupId")
-      .where("userId", "=", userId)
-      .execute();
+    const revoked = await revocationsOf(tx, { userId });
     return {
       changes: await recordsAt(tx, addresses),
       cursor: encodeCursor(epoch, positions),
