@@ -1,7 +1,7 @@
 import type { Db } from "@finds/core/db/schema";
 import { Refusal } from "@finds/core/refusal";
 import { accountTables } from "../db/accountTables";
-import { precompiled } from "../db/precompiled";
+import { precompiled } from "@finds/core/db/precompiled";
 import { hashToken, newToken } from "./tokens";
 
 const DAY = 86_400_000;

@@ -3,7 +3,7 @@ import { LIMITS } from "@finds/core/records/limits";
 import { Hono } from "hono";
 import { z } from "zod";
 import { accountTables } from "../db/accountTables";
-import { precompiled } from "../db/precompiled";
+import { precompiled } from "@finds/core/db/precompiled";
 import { validate } from "../middleware/validate";
 import type { AppEnv, Parts } from "../parts";
 import { pullChanges } from "../sync/pull";
@@ -21,12 +21,15 @@ const pushBody = z.object({
 
 const pullQuery = z.object({ since: z.string().max(16_000).optional() });
 
-const updateLastSync = precompiled((db, sync: { deviceId: string; at: number; staleBefore: number }) =>
-  accountTables(db)
-    .updateTable("devices")
-    .set({ lastSyncAt: sync.at })
-    .where("id", "=", sync.deviceId)
-    .where((eb) => eb.or([eb("lastSyncAt", "is", null), eb("lastSyncAt", "<", sync.staleBefore)])),
+const updateLastSync = precompiled(
+  (db, sync: { deviceId: string; at: number; staleBefore: number }) =>
+    accountTables(db)
+      .updateTable("devices")
+      .set({ lastSyncAt: sync.at })
+      .where("id", "=", sync.deviceId)
+      .where((eb) =>
+        eb.or([eb("lastSyncAt", "is", null), eb("lastSyncAt", "<", sync.staleBefore)]),
+      ),
 );
 
 export function syncRoutes({ db, ledger, limiter, log, now }: Parts): Hono<AppEnv> {

@@ -4,7 +4,7 @@ import type { Db } from "@finds/core/db/schema";
 import { groupBy } from "@finds/core/lists";
 import { TABLE_NAMES } from "@finds/core/records/tables";
 import type { TableName } from "@finds/core/records/types";
-import { precompiled } from "../db/precompiled";
+import { precompiled } from "@finds/core/db/precompiled";
 import { decodeCursor, encodeCursor } from "./cursor";
 import type { Positions } from "./cursor";
 import type { Ledger } from "./ledger";
@@ -31,11 +31,13 @@ const membershipsOf = precompiled((db, { userId }: { userId: string }) =>
   db.selectFrom("memberships").select(["id", "groupId"]).where("userId", "=", userId),
 );
 
-const streamRowsOf = precompiled((db, { userId, personal }: { userId: string; personal: string }) => {
-  const groupIds = db.selectFrom("memberships").select("groupId").where("userId", "=", userId);
-  const streams = syncTables(db).selectFrom("streams").selectAll();
-  return streams.where("key", "=", personal).unionAll(streams.where("key", "in", groupIds));
-});
+const streamRowsOf = precompiled(
+  (db, { userId, personal }: { userId: string; personal: string }) => {
+    const groupIds = db.selectFrom("memberships").select("groupId").where("userId", "=", userId);
+    const streams = syncTables(db).selectFrom("streams").selectAll();
+    return streams.where("key", "=", personal).unionAll(streams.where("key", "in", groupIds));
+  },
+);
 
 const entriesAfter = precompiled(
   (db, page: { userId: string; stream: number; seen: number; limit: number }) =>

@@ -1,4 +1,4 @@
-import type { Db } from "@finds/core/db/schema";
+import type { Db } from "./schema";
 import type { Compilable, CompiledQuery } from "kysely";
 
 class Blank {
