@@ -20,11 +20,12 @@ function stringOf(value: unknown): string | null {
   return typeof first === "string" ? tidy(decodeHTMLStrict(first)) || null : null;
 }
 
-/** Forgives what templates commonly leave: comment wrappers, raw line breaks, last commas. */
+/** Forgives what templates commonly leave: wrappers, line breaks, `\'`, last commas. */
 function parseScript(script: string): unknown {
   const json = script
     .replace(/\p{Cc}/gu, " ")
     .replace(/(\/[/*] ?)?<!\[CDATA\[( ?\*\/)?|(\/[/*] ?)?\]\]>( ?\*\/)?|<!--|-->/g, "")
+    .replace(/\\(.)/g, (escape, next: string) => (/["\\/bfnrtu]/.test(next) ? escape : next))
     .trim()
     .replace(/;$/, "")
     .replace(/,\s*([}\]])/g, "$1");

@@ -27,8 +27,10 @@ function mainScope(page: Page, layout: Layout): Page["root"] | null {
 
   const candidates = nearestFirst(layout, products);
   const headline = squeezed(textOf(layout.heading));
-  const named = candidates.find(
-    (product) => squeezed(valueOf(all(product, property("name"))[0]) ?? "-") === headline,
+  const named = candidates.find((product) =>
+    all(product, property("name")).some(
+      (name) => headline && squeezed(valueOf(name) ?? "") === headline,
+    ),
   );
   if (named || candidates.length > 1) return named ?? null;
   return candidates[0] ?? page.root;
@@ -42,7 +44,10 @@ export function readMicrodata(page: Page, layout: Layout): StatedProduct | null 
       (element) => (element.closest(PRODUCT) ?? page.root) === scope,
     );
 
-  const prices = nearestFirst(layout, own("price", "lowPrice")).flatMap((element) => {
+  const marked = own("price", "lowPrice");
+  // A product's only price is its own, wherever the template puts it.
+  const isOnlyOne = scope !== page.root && marked.length === 1;
+  const prices = (isOnlyOne ? marked : nearestFirst(layout, marked)).flatMap((element) => {
     const amount = element.closest("del, s, strike") ? null : valueOf(element);
     const offer = element.parentElement?.closest("[itemscope], [typeof]") ?? scope;
     const [currency] = [...all(offer, property("priceCurrency")), ...own("priceCurrency")];

@@ -78,6 +78,13 @@ describe("prices in markup", () => {
     expect(read(jsonLd({ "@graph": graph }))).toMatchObject({ priceMinor: 4000, brand: "Acme" });
   });
 
+  test("JSON-LD with a template's slips is still read", () => {
+    const script = `<!-- {"@type": "Product", "brand": "Ana\\'s\n",
+      "offers": {"price": 5, "priceCurrency": "EUR",}}; -->`;
+    const html = `<script type="application/ld+json">${script}</script>`;
+    expect(read(html)).toMatchObject({ brand: "Ana's", priceMinor: 500 });
+  });
+
   test("the variant in the address is the one priced", () => {
     const hasVariant = [10, 20].map((id) => ({
       offers: { ...offer(id), url: `/l?variant=${id}` },
