@@ -1,0 +1,124 @@
+import { expect, test } from "bun:test";
+import { sql } from "kysely";
+import { RecordWriter } from "../db/recordWriter";
+import type { SharedTables } from "../db/schema";
+import { openSqlite } from "../db/sqlite";
+import { migrate, sharedMigrations } from "../db/migrate";
+import { memoryConnection } from "../testing/memoryDatabase";
+import { FIND_COLUMNS } from "./columns/definitions";
+import { ColumnMemory } from "./columns/memory";
+import { tidySearchIndex } from "./indexer";
+import { search } from "./search";
+import { indexTables } from "./tables";
+import { Shelf } from "./testing/shelf";
+
+async function rowsOf(shelf: Shelf, ...tables: string[]): Promise<unknown[]> {
+  const results = await Promise.all(
+    tables.map((table) => sql`select * from ${sql.table(table)}`.execute(shelf.db)),
+  );
+  return results.flatMap(({ rows }) => rows);
+}
+
+test("records that arrive before their find count once it is there", async () => {
+  const shelf = await Shelf.open();
+  const [findId, parentId, collectionId] = [shelf.newId(), shelf.newId(), shelf.newId()];
+  await shelf.put("reactions", { findId, emoji: "👍" });
+  await shelf.put("messages", { findId, text: "Lovely" });
+  await shelf.put("findCollections", { findId, collectionId });
+  const query = { text: "lovely", reactions: [{ emoji: "👍", min: 1 }], collectionIds: [parentId] };
+
+  await shelf.put("finds", { id: findId, title: "Sofa" });
+  await shelf.put("collections", { id: collectionId, parentId });
+  expect(await shelf.titles(query)).toEqual([]);
+  await shelf.put("collections", { id: parentId });
+  expect(await shelf.titles(query)).toEqual(["Sofa"]);
+});
+
+test("a write that is rolled back leaves no trace, even if it was searched", async () => {
+  const shelf = await Shelf.open();
+  await shelf.put("finds", { title: "Sofa" });
+  const failing = shelf.db.transaction().execute(async (tx) => {
+    const writer = new RecordWriter(tx);
+    await writer.put("finds", [shelf.make("finds", { title: "Lamp" })]);
+    await writer.flush();
+    throw new Error(`Saw ${(await search(tx, shelf.ana, {})).total}`);
+  });
+  await expect(failing).rejects.toThrow("Saw 2");
+  await shelf.put("finds", { title: "Bed" });
+  expect(await shelf.titles({})).toEqual(["Bed", "Sofa"]);
+});
+
+test("a search sees no half of a write that is asked for meanwhile", async () => {
+  const shelf = await Shelf.open();
+  const finds = await shelf.putFinds(Array.from({ length: 20 }, () => ({ title: "Sofa" })));
+  const pages = await Promise.all(
+    finds.map(async (find) => {
+      const [page] = await Promise.all([
+        shelf.search({ text: "sofa" }),
+        shelf.remove("finds", find),
+      ]);
+      return page;
+    }),
+  );
+  for (const { hits, total } of pages) {
+    expect(hits.map((hit) => hit.find.title)).toEqual(Array(total).fill("Sofa"));
+  }
+});
+
+test("a write by another process is seen at once", async () => {
+  const connection = memoryConnection();
+  const [reader, writer] = [
+    openSqlite<SharedTables>(connection),
+    openSqlite<SharedTables>(connection),
+  ];
+  await migrate(writer, sharedMigrations);
+  const shelf = await Shelf.open(writer);
+  const find = await shelf.put("finds", { brand: "Acme" });
+  expect((await search(reader, shelf.ana, { brands: ["Acme"] })).total).toBe(1);
+  await shelf.put("finds", { ...find, brand: "Muji" });
+  expect((await search(reader, shelf.ana, { brands: ["Acme"] })).total).toBe(0);
+});
+
+test("deleted text leaves the word list and the columns, and a purged group leaves nothing", async () => {
+  const shelf = await Shelf.open();
+  const find = await shelf.put("finds", {
+    title: "Surprise party",
+    brand: "Secret",
+    tags: ["hush"],
+  });
+  const comment = await shelf.put("messages", { findId: find.id, text: "Whisper" });
+  await shelf.put("finds", { title: "Party" });
+  await shelf.remove("finds", find);
+  await shelf.remove("messages", comment);
+  const left = JSON.stringify(await rowsOf(shelf, "searchWords", "searchColumns"));
+  expect(left).toMatch(/party/);
+  expect(left).not.toMatch(/surprise|secret|hush|whisper/i);
+
+  await shelf.transact((writer) => writer.forgetGroup(shelf.groupId));
+  const tables = ["searchGroups", "searchSlots", "searchColumns", "searchWords", "searchText"];
+  expect(await rowsOf(shelf, ...tables)).toEqual([]);
+});
+
+test("upkeep merges the text index and then says that it is done", async () => {
+  const shelf = await Shelf.open();
+  for (let count = 0; count < 8; count++) await shelf.put("finds", { title: "Sofa" });
+  const before = await rowsOf(shelf, "searchText_idx");
+  while (await tidySearchIndex(shelf.db));
+  expect((await rowsOf(shelf, "searchText_idx")).length).toBeLessThan(before.length);
+  expect(await shelf.titles("sofa")).toHaveLength(8);
+});
+
+test("memory keeps the groups in use and forgets the least recent past its capacity", async () => {
+  const shelf = await Shelf.open();
+  await shelf.putFinds([{}, { groupId: shelf.newId() }]);
+  const groups = await indexTables(shelf.db).selectFrom("searchGroups").selectAll().execute();
+  const memory = new ColumnMemory(1);
+  const firstBlock = async (used: typeof groups): Promise<unknown> => {
+    memory.use(used);
+    return (await memory.blocks(shelf.db, used, FIND_COLUMNS.foundAt))[0];
+  };
+  const block = await firstBlock(groups);
+  expect(await firstBlock(groups)).toBe(block);
+  await firstBlock(groups.slice(1));
+  expect(await firstBlock(groups)).not.toBe(block);
+});
