@@ -38,8 +38,10 @@ export class RecordWriter {
 
   /** Removes records without leaving tombstones, as if they had never been written. */
   async forget(table: TableName, ids: readonly string[]): Promise<void> {
-    await this.deleteRows(table, ids);
-    await this.deleteTombstones(table, ids);
+    for (const chunk of inChunks(ids, ROWS_PER_STATEMENT)) {
+      await this.deleteRows(table, chunk);
+      await this.deleteTombstones(table, chunk);
+    }
   }
 
   /** Removes every trace of a group. */

@@ -26,10 +26,10 @@ export function recordToRow(table: TableName, record: Records[TableName]): AnyRo
   return row;
 }
 
-const rowLookups = new Map<string, (db: Db, values: { value: string }) => Promise<AnyRow[]>>();
+const rowLookups = new Map<string, (db: Db, values: { value: string }) => Promise<object[]>>();
 
 /** Most look-ups are of one value, and each write makes several. */
-function rowsWhere(db: Db, table: TableName, field: string, values: string[]): Promise<AnyRow[]> {
+function rowsWhere(db: Db, table: TableName, field: string, values: string[]): Promise<object[]> {
   const [value] = values;
   if (values.length > 1 || value === undefined) {
     return anyTable(db).selectFrom(table).selectAll().where(field, "in", values).execute();

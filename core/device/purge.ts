@@ -1,4 +1,3 @@
-import { inChunks } from "../lists";
 import type { Draft } from "./draft";
 import { readSetting, writeSetting } from "./settings";
 import { TRANSFER_TABLES } from "./transferTables";
@@ -33,6 +32,6 @@ export async function forgetStrangers(draft: Draft): Promise<void> {
   ]);
   const users = await tx.selectFrom("users").select("id").execute();
   const strangers = users.map((user) => user.id).filter((id) => !known.has(id));
-  for (const ids of inChunks(strangers, 500)) await draft.writer.forget("users", ids);
+  await draft.writer.forget("users", strangers);
   await writeSetting(tx, "mayHoldStrangers", false);
 }

@@ -1,5 +1,5 @@
 import type { PushResult } from "../api/shapes";
-import { storedVersion } from "../db/records";
+import { liveRecords, storedVersion } from "../db/records";
 import type { Draft } from "../device/draft";
 import { addNotice } from "../device/notices";
 import { changeOf, unsentStates } from "../device/outbox";
@@ -45,6 +45,16 @@ function explainRefusal(draft: Draft, row: OutboxRow, { error }: Rejection): Pro
   });
 }
 
+/** The server deletes a find's comments with it, but a restored one may never have had them. */
+async function forgetOrphanedComments(draft: Draft, deletedFinds: Version[]): Promise<void> {
+  const findIds = deletedFinds.map((find) => find.id);
+  const comments = await liveRecords(draft.tx, "messages", "findId", findIds);
+  await draft.writer.forget(
+    "messages",
+    comments.map((comment) => comment.id),
+  );
+}
+
 /** Takes the server's versions, except of records that were edited again meanwhile. */
 export async function takeServerVersions(
   draft: Draft,
@@ -55,6 +65,11 @@ export async function takeServerVersions(
   const unsent = await unsentStates(draft.tx, table, ids);
   const taken = versions.filter((version) => version.deleted || !unsent.has(version.id));
   await draft.writer.put(table, taken);
+  if (table === "finds")
+    await forgetOrphanedComments(
+      draft,
+      taken.filter((find) => find.deleted),
+    );
 }
 
 /** Clears exactly the versions that were sent, and goes back on the refused ones. */

@@ -47,9 +47,11 @@ async function queueEverythingAgain(draft: Draft): Promise<void> {
   await draft.queue(writable);
 
   // Only the server knows who is a member now, and the pull brings them all again.
-  for (const membership of memberships) {
-    if (membership.userId !== userId) await draft.writer.forget("memberships", [membership.id]);
-  }
+  const others = memberships.filter((membership) => membership.userId !== userId);
+  await draft.writer.forget(
+    "memberships",
+    others.map((membership) => membership.id),
+  );
 }
 
 /** If the server has gone back in time, prepares to send everything again and returns true. */

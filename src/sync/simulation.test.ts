@@ -31,6 +31,18 @@ test.each(["memberships", "restores"] as const)(
   NO_TIME_LIMIT,
 );
 
+test("a comment that a restore lost doesn't outlive its find on another device", async () => {
+  const numbers = [0, 0, 0, 0];
+  await endsConsistent()([
+    { device: 0, act: "createFind", numbers },
+    { device: 0, act: "comment", numbers },
+    { device: 0, sync: "clean", afterRequests: 0 },
+    { device: 0, act: "deleteFind", numbers },
+    { device: 1, sync: "clean", afterRequests: 0 },
+    { device: 0, event: "restore" },
+  ]);
+});
+
 const rewritingPulls =
   (rewrite: (page: PullReply) => void): Sabotage =>
   (serve) =>

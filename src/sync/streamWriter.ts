@@ -64,12 +64,10 @@ export class StreamWriter {
           .insertInto("streamEntries")
           .values(chunk.map((entry) => ({ ...entry, stream: number })))
           .onConflict((conflict) =>
-            conflict
-              .columns(["stream", "recordId", "tableName"])
-              .doUpdateSet((eb) => ({
-                seq: eb.ref("excluded.seq"),
-                size: eb.ref("excluded.size"),
-              })),
+            conflict.columns(["stream", "recordId", "tableName"]).doUpdateSet((eb) => ({
+              seq: eb.ref("excluded.seq"),
+              size: eb.ref("excluded.size"),
+            })),
           )
           .execute();
       }
