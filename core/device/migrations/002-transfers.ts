@@ -13,7 +13,15 @@ export async function createTransferTables(db: Kysely<unknown>): Promise<void> {
     key: ["fileId"],
   });
   await createTable(db, "linkLookups", {
-    columns: { findId: "text", groupId: "text", detailsJson: "text?" },
+    columns: {
+      findId: "text",
+      groupId: "text",
+      url: "text",
+      detailsJson: "text?",
+      fills: "int",
+      queuedAt: "int",
+    },
     key: ["findId"],
   });
+  await db.schema.createIndex("files_uploadedAt").on("files").column("uploadedAt").execute();
 }

@@ -1,0 +1,25 @@
+import { collectionTree } from "@finds/core/collections/tree";
+import type { CollectionNode } from "@finds/core/collections/tree";
+import { countFindsByCollection, readCollections } from "@finds/core/device/reads/collections";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useLocalQuery } from "@/hooks/useLocalQuery";
+
+export type Tree = Map<string, CollectionNode>;
+
+export function useCollectionTree(groupId: string): UseQueryResult<Tree> {
+  return useLocalQuery(["collectionTree", groupId], ["collections"], async (store) =>
+    collectionTree(await readCollections(store, groupId)),
+  );
+}
+
+export function useFindCounts(groupId: string): Record<string, number> | undefined {
+  const topics = ["collections", "findCollections", "finds"] as const;
+  return useLocalQuery(["findCounts", groupId], topics, (store) =>
+    countFindsByCollection(store, groupId),
+  ).data;
+}
+
+export function openCollection(groupId: string, collectionId: string): void {
+  router.push(`/groups/${groupId}/collections/${collectionId}`);
+}
