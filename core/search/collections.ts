@@ -1,37 +1,18 @@
 import { groupBy } from "../lists";
 import { FILED_IN } from "./columns/definitions";
-import { FindSet } from "./columns/findSet";
-import type { LabelBlock } from "./columns/kinds";
+import type { FindSet } from "./columns/findSet";
 import type { CollectionLink } from "./columns/memory";
 import { UNSORTED } from "./query";
 import type { Scope } from "./scope";
-import type { ScopedGroup } from "./tables";
 
-/** These collections and all below them. A cycle, which a device can briefly hold, ends too. */
-function withDescendants(
-  childrenOf: Map<string | null, CollectionLink[]>,
-  ids: readonly string[],
-): Set<string> {
-  const found = new Set(ids);
-  for (const id of found) for (const child of childrenOf.get(id) ?? []) found.add(child.id);
-  return found;
-}
-
-const childrenIn = (collections: CollectionLink[]): Map<string | null, CollectionLink[]> =>
-  groupBy(collections, ({ parentId }) => parentId);
-
-function addFiled(
-  finds: FindSet,
-  filings: LabelBlock[],
-  { firstBlock, blocks }: ScopedGroup,
-  collectionIds: Iterable<string>,
-): void {
-  for (const id of collectionIds) {
-    for (let block = firstBlock; block < firstBlock + blocks; block++) {
-      const rows = filings[block]?.get(id);
-      if (rows) finds.add(block, rows);
-    }
-  }
+/** Gives collections and all below them. A cycle, which a device can briefly hold, ends too. */
+function descendantsIn(collections: CollectionLink[]): (ids: string[]) => Set<string> {
+  const childrenOf = groupBy(collections, ({ parentId }) => parentId);
+  return (ids) => {
+    const found = new Set(ids);
+    for (const id of found) for (const child of childrenOf.get(id) ?? []) found.add(child.id);
+    return found;
+  };
 }
 
 /** Those of `finds` that are in any of these collections or below, or unsorted if that is listed. */
@@ -40,19 +21,18 @@ export async function inCollections(
   finds: FindSet,
   collectionIds: readonly string[],
 ): Promise<FindSet> {
-  const filings = await scope.read(FILED_IN);
+  const trees = await scope.collections();
   const [chosen, filed] = [scope.none(), scope.none()];
-  const unsorted = collectionIds.includes(UNSORTED);
-  (await scope.collections()).forEach((collections, at) => {
-    const group = scope.groups[at] as ScopedGroup;
+  const wanted = new Set(collectionIds);
+  (await scope.labels(FILED_IN)).forEach(([{ firstBlock }, filings], at) => {
+    const collections = trees[at] ?? [];
     const live = collections.map(({ id }) => id);
-    const roots = live.filter((id) => collectionIds.includes(id));
-    if (roots.length > 0) {
-      addFiled(chosen, filings, group, withDescendants(childrenIn(collections), roots));
-    }
-    if (unsorted) addFiled(filed, filings, group, live);
+    const roots = live.filter((id) => wanted.has(id));
+    const subtrees = roots.length > 0 ? descendantsIn(collections)(roots) : [];
+    for (const id of subtrees) chosen.add(firstBlock, filings.slotsOf(id));
+    if (wanted.has(UNSORTED)) for (const id of live) filed.add(firstBlock, filings.slotsOf(id));
   });
-  return unsorted ? finds.copy().drop(filed.drop(chosen)) : chosen.keep(finds);
+  return wanted.has(UNSORTED) ? finds.copy().drop(filed.drop(chosen)) : chosen.keep(finds);
 }
 
 /** How many of `finds` each collection holds with its descendants, and how many are unsorted. */
@@ -60,22 +40,26 @@ export async function countByCollection(
   scope: Scope,
   finds: FindSet,
 ): Promise<Map<string, number>> {
-  const filings = await scope.read(FILED_IN);
+  const trees = await scope.collections();
   const counts = new Map([[UNSORTED, (await inCollections(scope, finds, [UNSORTED])).count()]]);
-  const held = FindSet.empty(1);
-  (await scope.collections()).forEach((collections, at) => {
-    const { firstBlock, blocks } = scope.groups[at] as ScopedGroup;
-    const childrenOf = childrenIn(collections);
-    for (const { id } of collections) {
-      const subtree = withDescendants(childrenOf, [id]);
+  (await scope.labels(FILED_IN)).forEach(([{ firstBlock, slots }, filings], at) => {
+    const collections = trees[at] ?? [];
+    const withDescendants = descendantsIn(collections);
+    // A find can be filed several times in one subtree.
+    const lastCountedIn = new Int32Array(slots).fill(-1);
+    collections.forEach(({ id }, turn) => {
       let count = 0;
-      for (let block = firstBlock; block < firstBlock + blocks; block++) {
-        held.clearBlock(0);
-        for (const member of subtree) held.add(0, filings[block]?.get(member) ?? []);
-        count += finds.countShared(block, held);
+      for (const member of withDescendants([id])) {
+        const filed = filings.slotsOf(member);
+        for (let next = 0; next < filed.length; next++) {
+          const slot = filed[next] as number;
+          if (!finds.has(firstBlock, slot) || lastCountedIn[slot] === turn) continue;
+          lastCountedIn[slot] = turn;
+          count++;
+        }
       }
       counts.set(id, count);
-    }
+    });
   });
   return counts;
 }

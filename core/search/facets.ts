@@ -30,13 +30,18 @@ export async function countLabels(
   column: LabelColumn,
 ): Promise<Counts> {
   const counts: Counts = new Map();
-  (await scope.read(column)).forEach((rowsOf, block) => {
-    if (!finds.hasAny(block, 1)) return;
-    rowsOf.forEach((rows, label) => {
-      const count = finds.countAmong(block, rows);
-      if (count > 0) addTo(counts, label, count);
-    });
-  });
+  for (const [{ firstBlock, blocks }, { labels, starts, slots }] of await scope.labels(column)) {
+    if (!finds.hasAny(firstBlock, blocks)) continue;
+    for (let at = 0; at < labels.length; at++) {
+      const count = finds.countAmong(
+        firstBlock,
+        slots,
+        starts[at] as number,
+        starts[at + 1] as number,
+      );
+      if (count > 0) addTo(counts, labels[at] as string, count);
+    }
+  }
   return counts;
 }
 

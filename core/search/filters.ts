@@ -39,7 +39,7 @@ async function keepBetween(
   [low, high]: [number, number],
 ): Promise<void> {
   finds.keep(await scope.withValue(column));
-  (await scope.read(column)).forEach(({ values, min, max }, block) => {
+  (await scope.blocksOf(column)).forEach(({ values, min, max }, block) => {
     if (max < low || min > high) finds.clearBlock(block);
     else if (min < low || max > high) {
       finds.filterBlock(block, (row) => {
@@ -64,6 +64,7 @@ async function keepNear(
   ]);
   const distances = await distancesFrom(scope, filter, circle);
   for (let block = 0; block < scope.blocks; block++) {
+    if (!finds.hasAny(block, 1)) continue;
     const distanceOf = distances(block);
     finds.filterBlock(block, (row) => distanceOf(row) <= circle.radiusKm);
   }
@@ -71,13 +72,13 @@ async function keepNear(
 
 async function withReaction(scope: Scope, { emoji, count }: ReactionCount): Promise<FindSet> {
   const finds = scope.none();
-  (await scope.read(REACTION_COLUMNS.reactions)).forEach((rowsOf, block) => {
-    for (const [label, rows] of rowsOf) {
-      if (!label.endsWith(emoji)) continue;
+  for (const [{ firstBlock }, index] of await scope.labels(REACTION_COLUMNS.reactions)) {
+    for (const label of index.labels) {
       const given = reactionCountOf(label);
-      if (given.emoji === emoji && given.count >= count) finds.add(block, rows);
+      if (given.emoji === emoji && given.count >= count)
+        finds.add(firstBlock, index.slotsOf(label));
     }
-  });
+  }
   return finds;
 }
 

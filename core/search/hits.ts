@@ -1,19 +1,25 @@
 import { liveRecords } from "../db/records";
 import type { Find, ReactionCount } from "../records/types";
 import { REACTION_COLUMNS, reactionCountOf } from "./columns/definitions";
-import type { LabelBlock } from "./columns/kinds";
+import { BLOCK_SIZE } from "./columns/findSet";
+import type { LabelIndex } from "./columns/labels";
 import type { Ranked } from "./page";
 import { shownDistances } from "./places";
 import type { SearchQuery } from "./query";
 import type { Hit, Snippet } from "./result";
 import type { Scope } from "./scope";
 import { snippetsOf } from "./snippets";
+import type { ScopedGroup } from "./tables";
 import { byCodePoint } from "./text/fold";
 
-function reactionsAt(block: LabelBlock, row: number): ReactionCount[] {
-  const counts: ReactionCount[] = [];
-  for (const [label, rows] of block) if (rows.includes(row)) counts.push(reactionCountOf(label));
-  return counts.sort((a, b) => b.count - a.count || byCodePoint(a.emoji, b.emoji));
+function reactionsOf(groups: [ScopedGroup, LabelIndex][], { block, row }: Ranked): ReactionCount[] {
+  const [{ firstBlock }, index] = groups.find(
+    ([group]) => block < group.firstBlock + group.blocks,
+  ) as [ScopedGroup, LabelIndex];
+  return index
+    .labelsOf((block - firstBlock) * BLOCK_SIZE + row)
+    .map(reactionCountOf)
+    .sort((a, b) => b.count - a.count || byCodePoint(a.emoji, b.emoji));
 }
 
 function snippetsOfPage(
@@ -24,7 +30,7 @@ function snippetsOfPage(
 ): Promise<Map<string, Snippet | null>> {
   const { inTitle, terms } = scope.textFilter(text);
   const finds = page
-    .filter(({ block, row }) => inTitle.countAmong(block, [row]) === 0)
+    .filter(({ block, row }) => !inTitle.has(block, row))
     .map(({ id }) => findsById.get(id) as Find);
   return snippetsOf(scope.db, finds, terms.required);
 }
@@ -34,13 +40,13 @@ export async function hitsOf(scope: Scope, page: Ranked[], query: SearchQuery): 
   const ids = page.map(({ id }) => id);
   const finds = await liveRecords(scope.db, "finds", "id", ids);
   const findsById = new Map(finds.map((find) => [find.id, find]));
-  const reactions = await scope.read(REACTION_COLUMNS.reactions);
+  const reactions = await scope.labels(REACTION_COLUMNS.reactions);
   const distances = await shownDistances(scope, query);
   const snippets = query.text ? await snippetsOfPage(scope, page, findsById, query.text) : null;
-  return page.map(({ id, block, row }) => ({
-    find: findsById.get(id) as Find,
-    reactions: reactionsAt(reactions[block] as LabelBlock, row),
-    snippet: snippets?.get(id) ?? null,
-    distanceKm: distances?.(block)(row) ?? null,
+  return page.map((ranked) => ({
+    find: findsById.get(ranked.id) as Find,
+    reactions: reactionsOf(reactions, ranked),
+    snippet: snippets?.get(ranked.id) ?? null,
+    distanceKm: distances?.(ranked.block)(ranked.row) ?? null,
   }));
 }

@@ -115,7 +115,7 @@ test("memory keeps the groups in use and forgets the least recent past its capac
   const memory = new ColumnMemory(1);
   const firstBlock = async (used: typeof groups): Promise<unknown> => {
     memory.use(used);
-    return (await memory.blocks(shelf.db, used, FIND_COLUMNS.foundAt))[0];
+    return (await memory.read(shelf.db, used, FIND_COLUMNS.foundAt))[0];
   };
   const block = await firstBlock(groups);
   expect(await firstBlock(groups)).toBe(block);

@@ -1,3 +1,4 @@
+import { precompiled } from "../db/precompiled";
 import type { Db } from "../db/schema";
 import { Refusal } from "../refusal";
 import type { ColumnMemory } from "./columns/memory";
@@ -6,6 +7,15 @@ import type { SearchQuery } from "./query";
 import { Scope } from "./scope";
 import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
+
+const groupsOfMember = precompiled((db, { userId }: { userId: string }) =>
+  indexTables(db)
+    .selectFrom("memberships")
+    .leftJoin("searchGroups", "searchGroups.groupId", "memberships.groupId")
+    .select(["memberships.groupId", "number", "slots", "version"])
+    .where("userId", "=", userId)
+    .distinct(),
+);
 
 /** One person's groups for the length of one request. Nothing else can be searched through it. */
 export class Library {
@@ -24,13 +34,7 @@ export class Library {
   }
 
   static async open(db: Db, memory: ColumnMemory, userId: string): Promise<Library> {
-    const rows = await indexTables(db)
-      .selectFrom("memberships")
-      .leftJoin("searchGroups", "searchGroups.groupId", "memberships.groupId")
-      .select(["memberships.groupId", "number", "slots", "version"])
-      .distinct()
-      .where("userId", "=", userId)
-      .execute();
+    const rows = await groupsOfMember(db, { userId });
     const indexed = rows.filter((row): row is IndexedGroup => Boolean(row.slots));
     return new Library(db, memory, new Set(rows.map((row) => row.groupId)), indexed);
   }

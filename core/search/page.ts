@@ -18,8 +18,8 @@ async function bestOfTier(
   wanted: number,
   after: SortKey | null,
 ): Promise<Ranked[]> {
-  const times = await scope.read(FIND_COLUMNS.foundAt);
-  const ids = await scope.read(FIND_COLUMNS.id);
+  const times = await scope.blocksOf(FIND_COLUMNS.foundAt);
+  const ids = await scope.blocksOf(FIND_COLUMNS.id);
   const idOf = ({ block, row }: Place): string => (ids[block] as TextBlock)(row);
   const compare = (place: Place, other: Place | SortKey): number => {
     const difference = place.value - other.value || other.foundAt - place.foundAt;

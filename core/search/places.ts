@@ -20,8 +20,8 @@ export async function distancesFrom(
   filter: PlaceFilter,
   centre: Circle,
 ): Promise<Distances> {
-  const lats = await scope.read(COORDINATES[filter].lat);
-  const lngs = await scope.read(COORDINATES[filter].lng);
+  const lats = await scope.blocksOf(COORDINATES[filter].lat);
+  const lngs = await scope.blocksOf(COORDINATES[filter].lng);
   return (block) => {
     const lat = (lats[block] as NumberBlock).values;
     const lng = (lngs[block] as NumberBlock).values;

@@ -1,6 +1,7 @@
 import type { Db } from "../db/schema";
 import type { Column, LabelColumn, NumberColumn } from "./columns/definitions";
 import { FindSet } from "./columns/findSet";
+import type { LabelIndex } from "./columns/labels";
 import { blockCount } from "./columns/memory";
 import type { CollectionLink, ColumnMemory } from "./columns/memory";
 import type { IndexedGroup, ScopedGroup } from "./tables";
@@ -12,7 +13,7 @@ export class Scope {
   readonly groups: ScopedGroup[] = [];
   readonly blocks: number = 0;
   private readonly memory: ColumnMemory;
-  private readonly columns = new Map<Column, Promise<unknown[]>>();
+  private readonly columns = new Map<Column, unknown[]>();
   private readonly texts = new Map<string, TextFilter>();
 
   constructor(db: Db, memory: ColumnMemory, groups: readonly IndexedGroup[]) {
@@ -30,11 +31,18 @@ export class Scope {
     return this.groups.map((group) => group.number);
   }
 
-  read<Block>(column: Column<never, Block>): Promise<Block[]> {
-    if (!this.columns.has(column)) {
-      this.columns.set(column, this.memory.blocks(this.db, this.groups, column));
-    }
-    return this.columns.get(column) as Promise<Block[]>;
+  /** A label column, group by group. */
+  async labels(column: LabelColumn): Promise<[ScopedGroup, LabelIndex][]> {
+    const indexes = await this.memory.read(this.db, this.groups, column);
+    return this.groups.map((group, at) => [group, indexes[at] as LabelIndex]);
+  }
+
+  /** Any other column, block by block. */
+  async blocksOf<Block>(column: Column<never, Block[]>): Promise<Block[]> {
+    let blocks = this.columns.get(column) as Block[] | undefined;
+    blocks ??= ([] as Block[]).concat(...(await this.memory.read(this.db, this.groups, column)));
+    this.columns.set(column, blocks);
+    return blocks;
   }
 
   collections(): Promise<CollectionLink[][]> {
@@ -47,15 +55,15 @@ export class Scope {
 
   async withValue(column: NumberColumn): Promise<FindSet> {
     const finds = this.none();
-    (await this.read(column)).forEach(({ present }, block) => finds.setBlock(block, present));
+    (await this.blocksOf(column)).forEach(({ present }, block) => finds.setBlock(block, present));
     return finds;
   }
 
   async withLabel(column: LabelColumn, labels: readonly string[]): Promise<FindSet> {
     const finds = this.none();
-    (await this.read(column)).forEach((rowsOf, block) => {
-      for (const label of labels) finds.add(block, rowsOf.get(label) ?? []);
-    });
+    for (const [{ firstBlock }, index] of await this.labels(column)) {
+      for (const label of labels) finds.add(firstBlock, index.slotsOf(label));
+    }
     return finds;
   }
 

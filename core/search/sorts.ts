@@ -26,7 +26,7 @@ export interface Tier {
 const [FIRST, REST] = ["first", "rest"];
 
 async function byColumn(scope: Scope, column: NumberColumn, sign: 1 | -1): Promise<Order> {
-  const blocks = await scope.read(column);
+  const blocks = await scope.blocksOf(column);
   return {
     valuesIn(block) {
       const { values } = blocks[block] as NumberBlock;
@@ -68,8 +68,8 @@ export async function tiersOf(
     take(FIRST, finds, { valuesIn, lowestIn: () => 0, oldestFirst: false });
   } else if (sort === "priceAsc" || sort === "priceDesc") {
     const order = await byColumn(scope, FIND_COLUMNS.price, sort === "priceAsc" ? 1 : -1);
-    const blocks = await scope.read(FIND_COLUMNS.currency);
-    for (const code of [...new Set(blocks.flatMap((block) => [...block.keys()]))].sort()) {
+    const currencies = await scope.labels(FIND_COLUMNS.currency);
+    for (const code of [...new Set(currencies.flatMap(([, { labels }]) => labels))].sort()) {
       take(code, await scope.withLabel(FIND_COLUMNS.currency, [code]), order);
     }
   }

@@ -1,5 +1,4 @@
 import { expect, test } from "bun:test";
-import type { Db } from "@finds/core/db/schema";
 import {
   createCollection,
   deleteCollection,
@@ -37,10 +36,8 @@ import { joinGroup, openTestDevice, syncAll, withoutTimers } from "../sync/testi
 import type { TestDevice } from "../sync/testing/testDevice";
 import { createTestApp } from "../testing/testServer";
 
-const dbOf = ({ store }: TestDevice): Db => store.db as unknown as Db;
-
 function onDevice(device: TestDevice): Searcher {
-  return (query) => search(dbOf(device), device.store.userId, query);
+  return (query) => search(device.store.db, device.store.userId, query);
 }
 
 function onServer({ api }: TestDevice): Searcher {
@@ -50,8 +47,8 @@ function onServer({ api }: TestDevice): Searcher {
 /** Something a member might do, which the rules may refuse. */
 async function randomAction(dice: Dice, device: TestDevice): Promise<unknown> {
   const { store } = device;
-  const { id: groupId } = dice.pick(await allRecords(dbOf(device), "groups"));
-  const snapshot = await snapshotOf(dbOf(device));
+  const { id: groupId } = dice.pick(await allRecords(device.store.db, "groups"));
+  const snapshot = await snapshotOf(device.store.db);
   const anyId = (rows: { id: string; groupId: string }[]): string | null =>
     dice.pick(rows.filter((row) => row.groupId === groupId))?.id ?? null;
   const [findId, messageId] = [anyId(snapshot.finds), anyId(snapshot.messages)];

@@ -3,23 +3,24 @@ import { canonicalEmoji } from "../../records/emoji";
 import type { Find, FindCollection, ReactionCount, Reaction } from "../../records/types";
 import { labelKey } from "../text/fold";
 import { labels, numbers, texts } from "./kinds";
-import type { ColumnKind, LabelBlock, NumberBlock } from "./kinds";
+import type { ColumnKind, NumberBlock } from "./kinds";
+import type { LabelIndex } from "./labels";
 
 /** One attribute of every find in a group, worked out from `Source`. */
-export interface Column<Source = never, Block = unknown> {
+export interface Column<Source = never, Whole = unknown> {
   name: string;
-  kind: ColumnKind<unknown, Block>;
+  kind: ColumnKind<unknown, unknown, Whole>;
   valueOf(source: Source): unknown;
 }
 
-export type NumberColumn = Column<never, NumberBlock>;
-export type LabelColumn = Column<never, LabelBlock>;
+export type NumberColumn = Column<never, NumberBlock[]>;
+export type LabelColumn = Column<never, LabelIndex>;
 
-function column<Source, Value, Block>(
+function column<Source, Value, Block, Whole>(
   name: string,
-  kind: ColumnKind<Value, Block>,
+  kind: ColumnKind<Value, Block, Whole>,
   valueOf: (source: Source) => Value,
-): Column<Source, Block> {
+): Column<Source, Whole> {
   return { name, kind, valueOf };
 }
 

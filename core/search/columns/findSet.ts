@@ -24,13 +24,17 @@ export class FindSet {
     return new FindSet(this.words.slice());
   }
 
-  /** Rows past the end of the block run on into the next ones. */
-  add(block: number, rows: readonly number[]): void {
+  /** Adds slots of the group whose blocks start at `firstBlock`. */
+  add(firstBlock: number, slots: ArrayLike<number>): void {
     const { words } = this;
-    for (let at = 0; at < rows.length; at++) {
-      const row = rows[at] as number;
-      (words[block * BLOCK_WORDS + (row >> 5)] as number) |= 1 << row;
+    for (let at = 0; at < slots.length; at++) {
+      const slot = slots[at] as number;
+      (words[firstBlock * BLOCK_WORDS + (slot >> 5)] as number) |= 1 << slot;
     }
+  }
+
+  has(firstBlock: number, slot: number): boolean {
+    return (((this.words[firstBlock * BLOCK_WORDS + (slot >> 5)] as number) >>> slot) & 1) === 1;
   }
 
   /** Overwrites one block with a set of one block. */
@@ -78,24 +82,13 @@ export class FindSet {
     return rows;
   }
 
-  /** How many of these rows are in the set. */
-  countAmong(block: number, rows: readonly number[]): number {
+  /** How many of a group's slots, from `slots[from]` up to `slots[to]`, are in the set. */
+  countAmong(firstBlock: number, slots: Int32Array, from: number, to: number): number {
     const { words } = this;
     let count = 0;
-    for (let at = 0; at < rows.length; at++) {
-      const row = rows[at] as number;
-      count += ((words[block * BLOCK_WORDS + (row >> 5)] as number) >>> row) & 1;
-    }
-    return count;
-  }
-
-  /** How many rows of a block are also in a set of one block. */
-  countShared(block: number, rows: FindSet): number {
-    let count = 0;
-    for (let at = 0; at < BLOCK_WORDS; at++) {
-      count += bitCount(
-        (this.words[block * BLOCK_WORDS + at] as number) & (rows.words[at] as number),
-      );
+    for (let at = from; at < to; at++) {
+      const slot = slots[at] as number;
+      count += ((words[firstBlock * BLOCK_WORDS + (slot >> 5)] as number) >>> slot) & 1;
     }
     return count;
   }

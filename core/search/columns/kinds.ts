@@ -1,12 +1,16 @@
 import { FindSet } from "./findSet";
+import { LabelIndex, relabelled } from "./labels";
+import type { LabelBlock } from "./labels";
 
-/** How one block of a column is kept as JSON, and what a search reads from it. */
-export interface ColumnKind<Value, Block> {
+/** How the blocks of a column are kept as JSON, and read. */
+export interface ColumnKind<Value, Block, Whole> {
   /** What a slot without a find holds. */
   blank: Value;
   /** The block's JSON with new values in these rows. Null stands for a block never written. */
   write(json: string | null, values: ReadonlyMap<number, Value>): string;
   read(json: string | null): Block;
+  /** What a search reads: all the blocks of one group. */
+  join(blocks: Block[]): Whole;
 }
 
 export interface NumberBlock {
@@ -16,9 +20,6 @@ export interface NumberBlock {
   min: number;
   max: number;
 }
-
-/** The rows that carry each label. */
-export type LabelBlock = ReadonlyMap<string, readonly number[]>;
 
 export type TextBlock = (row: number) => string;
 
@@ -32,8 +33,9 @@ function writeByRow<Value>(json: string | null, values: ReadonlyMap<number, Valu
   return JSON.stringify(list);
 }
 
-export const numbers: ColumnKind<number | null, NumberBlock> = {
+export const numbers: ColumnKind<number | null, NumberBlock, NumberBlock[]> = {
   blank: null,
+  join: (blocks) => blocks,
   write: writeByRow,
   read(json) {
     const list = parseList<number | null>(json);
@@ -54,29 +56,17 @@ export const numbers: ColumnKind<number | null, NumberBlock> = {
   },
 };
 
-export const labels: ColumnKind<readonly string[], LabelBlock> = {
+export const labels: ColumnKind<readonly string[], LabelBlock, LabelIndex> = {
   blank: [],
-  write(json, values) {
-    const block = new Map<string, number[]>();
-    for (const [label, rows] of parseList<[string, number[]]>(json)) {
-      const kept = rows.filter((row) => !values.has(row));
-      if (kept.length > 0) block.set(label, kept);
-    }
-    for (const [row, rowLabels] of values) {
-      for (const label of rowLabels) {
-        const rows = block.get(label);
-        if (!rows) block.set(label, [row]);
-        else if (rows[rows.length - 1] !== row) rows.push(row);
-      }
-    }
-    return JSON.stringify([...block]);
-  },
-  read: (json) => new Map(parseList<[string, number[]]>(json)),
+  join: (blocks) => new LabelIndex(blocks),
+  write: (json, values) => JSON.stringify(relabelled(labels.read(json), values)),
+  read: (json) => (json === null ? [[], [], []] : (JSON.parse(json) as LabelBlock)),
 };
 
 /** Parsed on first use, since a page of hits touches few blocks. */
-export const texts: ColumnKind<string | null, TextBlock> = {
+export const texts: ColumnKind<string | null, TextBlock, TextBlock[]> = {
   blank: null,
+  join: (blocks) => blocks,
   write: writeByRow,
   read(json) {
     let list: string[] | undefined;

@@ -15,6 +15,10 @@ interface Loaded<Value> {
   value: Value;
 }
 
+interface LoadedColumn extends Loaded<unknown> {
+  blocks: unknown[];
+}
+
 export interface CollectionLink {
   id: string;
   parentId: string | null;
@@ -22,12 +26,28 @@ export interface CollectionLink {
 
 interface GroupMemory {
   weight: number;
-  columns: Map<Column, Loaded<unknown[]>>;
+  columns: Map<Column, LoadedColumn>;
   collections?: Loaded<CollectionLink[]>;
 }
 
 export function blockCount(group: IndexedGroup): number {
   return Math.ceil(group.slots / BLOCK_SIZE);
+}
+
+function refreshed(
+  { kind }: Column,
+  group: IndexedGroup,
+  before: LoadedColumn | undefined,
+  written: { block: number; json: string }[],
+): LoadedColumn {
+  const { version } = group;
+  if (written.length === 0 && before?.blocks.length === blockCount(group)) {
+    return { ...before, version };
+  }
+  const blocks = [...(before?.blocks ?? [])];
+  for (const { block, json } of written) blocks[block] = kind.read(json);
+  for (let block = 0; block < blockCount(group); block++) blocks[block] ??= kind.read(null);
+  return { version, blocks, value: kind.join(blocks) };
 }
 
 /**
@@ -59,14 +79,14 @@ export class ColumnMemory {
     }
   }
 
-  /** Every block of these groups, in order. Only those written since the last read are fetched. */
-  async blocks<Block>(
+  /** A column for each of these groups. Only blocks written since the last read are fetched. */
+  async read<Whole>(
     db: Db,
     groups: readonly IndexedGroup[],
-    column: Column<never, Block>,
-  ): Promise<Block[]> {
-    const loaded = (group: IndexedGroup): Loaded<Block[]> | undefined =>
-      this.of(group).columns.get(column) as Loaded<Block[]> | undefined;
+    column: Column<never, Whole>,
+  ): Promise<Whole[]> {
+    const loaded = (group: IndexedGroup): LoadedColumn | undefined =>
+      this.of(group).columns.get(column);
     const stale = groups.filter((group) => loaded(group)?.version !== group.version);
     for (const [since, behind] of groupBy(stale, (group) => loaded(group)?.version ?? 0)) {
       const numbers = behind.map((group) => group.number);
@@ -79,15 +99,11 @@ export class ColumnMemory {
         .execute();
       const written = groupBy(rows, (row) => row.groupNumber);
       for (const group of behind) {
-        const value = loaded(group)?.value ?? [];
-        while (value.length < blockCount(group)) value.push(column.kind.read(null));
-        for (const { block, json } of written.get(group.number) ?? []) {
-          value[block] = column.kind.read(json);
-        }
-        this.of(group).columns.set(column, { version: group.version, value });
+        const fresh = refreshed(column, group, loaded(group), written.get(group.number) ?? []);
+        this.of(group).columns.set(column, fresh);
       }
     }
-    return ([] as Block[]).concat(...groups.map((group) => loaded(group)?.value ?? []));
+    return groups.map((group) => loaded(group)?.value as Whole);
   }
 
   /** Each group's live collections. */

@@ -39,7 +39,7 @@ export async function priceDistribution(scope: Scope, query: SearchQuery): Promi
   const finds = await matchingFinds(scope, { ...query, price: { currency: query.price.currency } });
   const prices = new Float64Array(finds.count());
   let filled = 0;
-  (await scope.read(FIND_COLUMNS.price)).forEach(({ values }, block) => {
+  (await scope.blocksOf(FIND_COLUMNS.price)).forEach(({ values }, block) => {
     for (const row of finds.rowsOf(block)) prices[filled++] = values[row] as number;
   });
   return filled > 0 ? bucketsOf(prices.sort()) : [];

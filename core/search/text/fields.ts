@@ -30,13 +30,14 @@ export function ownFields(find: Find): Field[] {
   return fields;
 }
 
-/** File names, then comments from the oldest, by find id. */
+/** File names, then comments from the oldest, by find id. The order is the same on every side. */
 export async function attachedFields(
   db: Db,
   findIds: readonly string[],
 ): Promise<Map<string | null, Field[]>> {
   const files = await liveRecords(db, "files", "findId", findIds);
   const comments = await liveRecords(db, "messages", "findId", findIds);
+  files.sort((a, b) => (a.id < b.id ? -1 : 1));
   comments.sort((a, b) => a.sentAt - b.sentAt || (a.id < b.id ? -1 : 1));
   const fields: (Field & { findId: string | null })[] = [
     ...files.map(({ findId, name }) => ({ findId, name: "fileName" as const, text: name ?? "" })),
