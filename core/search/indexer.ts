@@ -12,7 +12,6 @@ import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
 import { attachedFields, ownFields } from "./text/fields";
 import { textIndex } from "./text/fts5";
-import { forgetWords, learnWords } from "./text/lexicon";
 import { wordsOf } from "./text/words";
 
 interface SlotChange extends FindChange {
@@ -87,11 +86,19 @@ async function updateText(tx: Db, group: IndexedGroup, changes: SlotChange[]): P
     return { slot, title: words(find.title), fields: fields.map(({ text }) => words(text)) };
   });
   await textIndex.add(tx, group.number, entries);
-  const used = new Set<string>();
-  for (const { title, fields } of entries) {
-    for (const field of [title, ...fields]) for (const word of field) used.add(word);
-  }
-  await learnWords(tx, group.number, used);
+}
+
+/** A deleted find takes its comments' words along, even where their rows are deleted later. */
+async function forgetLostWords(
+  tx: Db,
+  group: IndexedGroup,
+  finds: Map<string, FindChange>,
+  gone: SlotChange[],
+): Promise<void> {
+  const orphans = [...(await attachedFields(tx, idsOf(gone))).values()].flat();
+  const texts = [...finds.values()].flatMap(formerTexts).concat(orphans.map(({ text }) => text));
+  const lost = texts.flatMap(words);
+  if (lost.length > 0) await textIndex.forgetUnused(tx, group.number, lost);
 }
 
 async function updateGroup(tx: Db, groupId: string, finds: Map<string, FindChange>): Promise<void> {
@@ -103,7 +110,7 @@ async function updateGroup(tx: Db, groupId: string, finds: Map<string, FindChang
   const changes = slots.map(([findId, slot]) => ({ ...finds.get(findId), findId, slot }));
   await updateColumns(tx, group, changes);
   await updateText(tx, group, changes.filter(changesText));
-  await forgetWords(tx, group.number, [...finds.values()].flatMap(formerTexts).flatMap(words));
+  await forgetLostWords(tx, group, finds, changes.filter(isGone));
   await releaseSlots(tx, group, idsOf(changes.filter(isGone)));
 }
 
@@ -121,7 +128,7 @@ export async function dropGroupFromSearchIndex(tx: Db, groupId: string): Promise
     .returning("number")
     .executeTakeFirst();
   if (!group) return;
-  for (const table of ["searchSlots", "searchColumns", "searchWords"] as const) {
+  for (const table of ["searchSlots", "searchColumns"] as const) {
     await tables.deleteFrom(table).where("groupNumber", "=", group.number).execute();
   }
   await textIndex.removeGroup(tx, group.number);

@@ -1,7 +1,6 @@
 import type { Db } from "../../db/schema";
 import { byCodePoint } from "./fold";
 import { textIndex } from "./fts5";
-import { wordsLike } from "./lexicon";
 import { termsOf } from "./terms";
 import { letterCount } from "./words";
 
@@ -18,16 +17,18 @@ function oneEditApart(first: string, second: string): boolean {
   return sameAfter(1, 1) || (a[at] === b[at + 1] && a[at + 1] === b[at] && sameAfter(2, 2));
 }
 
+/** Undefined when the word starts some word of these groups, or has no neighbour there. */
 async function commonestNeighbour(
   db: Db,
   groups: readonly number[],
   word: string,
 ): Promise<string | undefined> {
-  const like = new Set(await wordsLike(db, groups, word));
+  const like = new Set(await textIndex.wordsLike(db, groups, word));
+  if ([...like].some((other) => other.startsWith(word))) return undefined;
   const neighbours = [...like].filter((other) => oneEditApart(word, other)).sort(byCodePoint);
-  if (neighbours.length === 0) return undefined;
+  if (neighbours.length < 2) return neighbours[0];
   const counts = await textIndex.findCounts(db, groups, neighbours);
-  return neighbours[counts.indexOf(Math.max(1, ...counts))];
+  return neighbours[counts.indexOf(Math.max(...counts))];
 }
 
 /** The text with its unknown words mended, or null if none is. Phrases and exclusions stay. */
@@ -39,13 +40,10 @@ export async function correctText(
   const words = termsOf(text)
     .required.flat()
     .filter((word) => word.prefix && letterCount(word.text) >= FEWEST_LETTERS);
-  if (words.length === 0) return null;
-  const typed = words.map((word) => word.text);
-  const unknown = await textIndex.absentWords(db, groups, typed, "start");
   let corrected = "";
   let copied = 0;
   for (const word of words) {
-    if (!unknown.includes(word.text) || word.start < copied) continue;
+    if (word.start < copied) continue;
     const neighbour = await commonestNeighbour(db, groups, word.text);
     if (neighbour === undefined) continue;
     corrected += text.slice(copied, word.start) + neighbour;

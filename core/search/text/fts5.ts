@@ -1,6 +1,9 @@
 import { sql } from "kysely";
 import type { RawBuilder } from "kysely";
+import { precompiled } from "../../db/precompiled";
 import type { Db } from "../../db/schema";
+import { indexTables } from "../tables";
+import { forgetWords, learnWords, wordsLike } from "./lexicon";
 import type { Term } from "./terms";
 import type { TextIndex, TextMatches } from "./textIndex";
 
@@ -28,12 +31,24 @@ function expression(group: number, terms: readonly Term[], needs: "all" | "any")
 }
 
 /** The rows in `groups` that hold `asked.value`, a word of the outer query. */
-function rowsHolding(groups: readonly number[], as: "whole" | "start"): RawBuilder<unknown> {
+function rowsHolding(groups: readonly number[]): RawBuilder<unknown> {
   return sql`
     ${each(groups.map(markOf))} as mark cross join searchText
-    where searchText match '"' || mark.value || asked.value || ${as === "start" ? '"*' : '"'}
+    where searchText match '"' || mark.value || asked.value || '"'
   `;
 }
+
+/** Each expression's rows come back as one string: crossing into JavaScript per row costs more. */
+const matchingRows = precompiled((db, { expressions }: { expressions: string }) => ({
+  compile: () =>
+    sql<{ rows: string | null }>`
+      select (
+        select group_concat(searchText.rowid & ${sql.lit(ROWS_PER_GROUP - 1)})
+        from searchText where searchText match asked.value
+      ) as rows
+      from json_each(${expressions}) as asked
+    `.compile(db),
+}));
 
 async function changeCount(tx: Db): Promise<number> {
   const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(tx);
@@ -54,6 +69,11 @@ export const textIndex: TextIndex = {
     await sql`
       insert into searchText(rowid, terms) select value ->> 0, value ->> 1 from ${each(rows)}
     `.execute(tx);
+    const used = new Set<string>();
+    for (const { title, fields } of entries) {
+      for (const field of [title, ...fields]) for (const word of field) used.add(word);
+    }
+    await learnWords(tx, group, used);
   },
 
   async remove(tx, group, slots) {
@@ -61,7 +81,17 @@ export const textIndex: TextIndex = {
     await sql`delete from searchText where rowid in (select value from ${each(rows)})`.execute(tx);
   },
 
+  async forgetUnused(tx, group, words) {
+    const { rows } = await sql<{ word: string }>`
+      select asked.value as word from ${each([...new Set(words)])} as asked
+      where not exists (select 1 from ${rowsHolding([group])})
+    `.execute(tx);
+    const unused = rows.map((row) => row.word);
+    await forgetWords(tx, group, unused);
+  },
+
   async removeGroup(tx, group) {
+    await indexTables(tx).deleteFrom("searchWords").where("groupNumber", "=", group).execute();
     await sql`
       delete from searchText
       where rowid >= cast(${rowOf(group, 0)} as integer)
@@ -70,14 +100,8 @@ export const textIndex: TextIndex = {
   },
 
   async match(db, groups, terms, needs) {
-    // Each group's rows come back as one string: crossing into JavaScript per row costs far more.
-    const { rows } = await sql<{ rows: string | null }>`
-      select (
-        select group_concat(searchText.rowid & ${sql.lit(ROWS_PER_GROUP - 1)})
-        from searchText where searchText match asked.value
-      ) as rows
-      from ${each(groups.map((group) => expression(group, terms, needs)))} as asked
-    `.execute(db);
+    const expressions = JSON.stringify(groups.map((group) => expression(group, terms, needs)));
+    const rows = await matchingRows(db, { expressions });
     return rows.map((matched) => {
       const matches: TextMatches = { slots: [], titleSlots: [] };
       for (const row of JSON.parse(`[${matched.rows ?? ""}]`) as number[]) {
@@ -87,18 +111,12 @@ export const textIndex: TextIndex = {
     });
   },
 
-  async absentWords(db, groups, words, as) {
-    const { rows } = await sql<{ word: string }>`
-      select asked.value as word from ${each(words)} as asked
-      where not exists (select 1 from ${rowsHolding(groups, as)})
-    `.execute(db);
-    return rows.map((row) => row.word);
-  },
+  wordsLike,
 
   async findCounts(db, groups, words) {
     const { rows } = await sql<{ finds: number }>`
       select (
-        select count(*) from ${rowsHolding(groups, "whole")} and searchText.rowid & 1 = 0
+        select count(*) from ${rowsHolding(groups)} and searchText.rowid & 1 = 0
       ) as finds
       from ${each(words)} as asked
     `.execute(db);

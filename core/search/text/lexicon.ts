@@ -1,9 +1,9 @@
 import { sql } from "kysely";
+import { precompiled } from "../../db/precompiled";
 import { ROWS_PER_STATEMENT } from "../../db/records";
 import type { Db } from "../../db/schema";
 import { inChunks } from "../../lists";
 import { indexTables } from "../tables";
-import { textIndex } from "./fts5";
 import { letterCount } from "./words";
 
 // Each group's words, forwards and backwards, to look up a typo's neighbours by either end.
@@ -32,11 +32,8 @@ export async function learnWords(tx: Db, group: number, words: Set<string>): Pro
   `.execute(tx);
 }
 
-/** Drops those that no find holds any more, so that deleted text doesn't live on here. */
 export async function forgetWords(tx: Db, group: number, words: string[]): Promise<void> {
-  if (words.length === 0) return;
-  const unused = await textIndex.absentWords(tx, [group], listable(new Set(words)), "whole");
-  for (const spellings of inChunks(spellingsOf(unused), ROWS_PER_STATEMENT)) {
+  for (const spellings of inChunks(spellingsOf(words), ROWS_PER_STATEMENT)) {
     await indexTables(tx)
       .deleteFrom("searchWords")
       .where("groupNumber", "=", group)
@@ -44,6 +41,21 @@ export async function forgetWords(tx: Db, group: number, words: string[]): Promi
       .execute();
   }
 }
+
+/** Those of about the word's length, or that start with it. */
+const spellingsStarting = precompiled(
+  (db, { groups, starts, word }: Record<"groups" | "starts" | "word", string>) => ({
+    compile: () =>
+      sql<{ spellings: string | null }>`
+        select group_concat(spelling) as spellings
+        from json_each(${groups}) as searched cross join json_each(${starts}) as start
+        cross join searchWords
+        where groupNumber = searched.value
+          and spelling >= start.value and spelling <= start.value || ${LAST_CHARACTER}
+          and (length(spelling) - length(${word}) between -1 and 2 or instr(spelling, ${word}) = 1)
+      `.compile(db),
+  }),
+);
 
 /** One edit spares the first half of a word or the second, unless it swaps across the middle. */
 export async function wordsLike(
@@ -56,15 +68,11 @@ export async function wordsLike(
   const part = (from: number, to?: number): string => letters.slice(from, to).join("");
   const swapped = part(0, middle - 1) + reversed(part(middle - 1, middle + 1)) + part(middle + 1);
   const starts = [part(0, middle), swapped, BACKWARDS + reversed(part(middle))];
-  const { rows } = await sql<{ spellings: string | null }>`
-    select group_concat(spelling) as spellings
-    from json_each(${JSON.stringify(groups)}) as searched
-    cross join json_each(${JSON.stringify(starts)}) as start
-    cross join searchWords
-    where groupNumber = searched.value
-      and spelling >= start.value and spelling <= start.value || ${LAST_CHARACTER}
-      and length(spelling) between ${letters.length - 1} and ${letters.length + 2}
-  `.execute(db);
+  const rows = await spellingsStarting(db, {
+    groups: JSON.stringify(groups),
+    starts: JSON.stringify(starts),
+    word,
+  });
   const spellings = [...new Set(rows[0]?.spellings?.split(","))];
   return spellings.map((each) => (each.startsWith(BACKWARDS) ? reversed(each.slice(1)) : each));
 }

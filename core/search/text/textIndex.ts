@@ -19,6 +19,8 @@ export interface TextMatches {
 export interface TextIndex {
   add(tx: Db, group: number, entries: readonly TextEntry[]): Promise<void>;
   remove(tx: Db, group: number, slots: readonly number[]): Promise<void>;
+  /** Told after `remove` and `add`, with the words that the group may have lost. */
+  forgetUnused(tx: Db, group: number, words: readonly string[]): Promise<void>;
   removeGroup(tx: Db, group: number): Promise<void>;
   /** For each of `groups`, the finds that hold all of the terms, or any of them. */
   match(
@@ -27,13 +29,8 @@ export interface TextIndex {
     terms: readonly Term[],
     needs: "all" | "any",
   ): Promise<TextMatches[]>;
-  /** Those of `words` that no find of these groups holds, as a whole word or as a word's start. */
-  absentWords(
-    db: Db,
-    groups: readonly number[],
-    words: readonly string[],
-    as: "whole" | "start",
-  ): Promise<string[]>;
+  /** Words of these groups, among them all that start with `word` or are one edit from it. */
+  wordsLike(db: Db, groups: readonly number[], word: string): Promise<string[]>;
   /** For each of `words`, how many finds of these groups hold it whole. */
   findCounts(db: Db, groups: readonly number[], words: readonly string[]): Promise<number[]>;
   /** One short step of upkeep. True while there is more to do. */
