@@ -121,7 +121,7 @@ test("messages can't pile up behind a slow disk", async () => {
   const disk = Promise.withResolvers<void>();
   let isSlow = false;
   await using slow = await startSignInDesk({
-    flushed: async () => void (isSlow && (await disk.promise)),
+    flushed: () => (isSlow ? disk.promise : Promise.resolve()),
   });
   const ben = await slow.signIn("Ben");
   const bens = await openTestSocket(slow.url, ben);
