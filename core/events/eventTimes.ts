@@ -19,6 +19,8 @@ interface Reader {
   locale?: string;
 }
 
+const unbroken = (words: string): string => words.replaceAll(" ", "\u00A0");
+
 function span({ startAt, endAt }: Timed, timeZone: string, { now, locale }: Reader): string {
   const year = (instant: number): string => formatMoment(instant, { year: "numeric", timeZone });
   const time = (instant: number): string =>
@@ -43,7 +45,7 @@ export function eventTimes(event: Timed, reader: Reader): EventTimes {
   return {
     month: formatMoment(event.startAt, { month: "short", timeZone }, locale),
     day: formatMoment(event.startAt, { day: "numeric", timeZone }, "en"),
-    when: differs ? `${there} ${zoneName(timeZone)}` : there,
-    whenHere: differs ? `${span(event, here, reader)} your time` : null,
+    when: differs ? `${there} ${unbroken(zoneName(timeZone))}` : there,
+    whenHere: differs ? `${span(event, here, reader)} ${unbroken("your time")}` : null,
   };
 }

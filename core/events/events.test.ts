@@ -43,8 +43,8 @@ describe("an event's times", () => {
   test("are in its own zone, with the reader's beside them", () => {
     expect(readIn("Asia/Tokyo")).toMatchObject({
       day: "22",
-      when: expect.stringMatching(/22 Jan, 19:00 – 23:00 Lisbon time$/),
-      whenHere: expect.stringMatching(/23 Jan, 04:00 – 08:00 your time$/),
+      when: expect.stringMatching(/22 Jan, 19:00 – 23:00 Lisbon\stime$/),
+      whenHere: expect.stringMatching(/23 Jan, 04:00 – 08:00 your\stime$/),
     });
   });
 

@@ -91,7 +91,7 @@ export function ChatSegment({ groupId }: { groupId: string }): ReactNode {
           <Banner
             tone="neutral"
             icon="cloud-offline-outline"
-            message="Offline. Messages send when you reconnect."
+            message="Offline. Messages will send later."
           />
         )}
         <Composer groupId={groupId} findId={null} label="Message" onSent={showLatest} />

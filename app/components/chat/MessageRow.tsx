@@ -34,6 +34,14 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   const time = formatMoment(message.sentAt, { timeStyle: "short" });
   const showOptions = (): void => onChoose({ message, step: "options" });
   const fill = colors[state === "failed" ? "dangerTint" : isOwn ? "accentTint" : "surface"];
+  const stamp = (
+    <View style={styles.stamp}>
+      {state === "queued" && <Icon name="time-outline" size={13} color="quietText" />}
+      <Text variant="caption" color="quietText">
+        {state === "queued" ? "Queued" : isLate ? `${dayName(message.sentAt)}, ${time}` : time}
+      </Text>
+    </View>
+  );
 
   return (
     <View testID="message">
@@ -60,22 +68,16 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           ]}
         >
           {isNamed && (
-            <Text variant="label" color="accentText" numberOfLines={1}>
-              {author.displayName}
-            </Text>
+            <View style={styles.byline}>
+              <Text variant="label" color="accentText" numberOfLines={1} style={styles.text}>
+                {author.displayName}
+              </Text>
+              {stamp}
+            </View>
           )}
           <View style={styles.content}>
             <LinkedText testID="message-text" text={message.text} style={styles.text} />
-            <View style={styles.stamp}>
-              {state === "queued" && <Icon name="time-outline" size={13} color="quietText" />}
-              <Text variant="caption" color="quietText">
-                {state === "queued"
-                  ? "Queued"
-                  : isLate
-                    ? `${dayName(message.sentAt)}, ${time}`
-                    : time}
-              </Text>
-            </View>
+            {!isNamed && stamp}
           </View>
         </Pressable>
         <Touchable
@@ -132,6 +134,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     cursor: "auto",
   },
+  byline: { flexDirection: "row", alignItems: "center", gap: space.sm },
   content: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: space.sm },
   text: { flexShrink: 1, maxWidth: "100%" },
   stamp: { flexDirection: "row", alignItems: "center", gap: 2, marginLeft: "auto" },

@@ -4,6 +4,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { FindPicture } from "@/components/finds/FindPicture";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
@@ -37,6 +38,7 @@ export function AttachmentsField({ groupId, findIds, onChange }: AttachmentsFiel
           {finds.map((find) => (
             <ListRow
               key={find.id}
+              leading={<FindPicture find={find} size={44} />}
               title={find.title}
               detail={findDetail(find)}
               trailing={

@@ -1,3 +1,4 @@
+import { readableDomain } from "@finds/core/links/readableDomain";
 import { formatPrice } from "@finds/core/money/prices";
 import type { Find } from "@finds/core/records/types";
 import { SEARCH_LIMITS } from "@finds/core/search/query";
@@ -6,6 +7,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { FindPicture } from "@/components/finds/FindPicture";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
@@ -23,9 +25,12 @@ interface FindChoicesProps {
 
 const SHOWN = 30;
 
-export function findDetail({ priceMinor, currency, placeName, brand, domain }: Find): string {
+export function findDetail(find: Find): string {
+  const { title, priceMinor, currency, placeName, brand, domain } = find;
   const price = priceMinor !== null && currency !== null && formatPrice(priceMinor, currency);
-  return [price, placeName, brand ?? domain].filter(Boolean).join(" · ");
+  return [price, placeName !== title && placeName, brand ?? (domain && readableDomain(domain))]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 export function FindPicker({
@@ -76,6 +81,7 @@ function FindChoices({ groupId, chosenIds, onToggle }: FindChoicesProps): ReactN
         {data?.hits.map(({ find }) => (
           <ListRow
             key={find.id}
+            leading={<FindPicture find={find} size={44} />}
             title={find.title}
             detail={findDetail(find)}
             checked={chosenIds.includes(find.id)}

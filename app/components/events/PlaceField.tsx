@@ -54,7 +54,7 @@ export function PlaceField({ form, isNew }: { form: EventFormState; isNew: boole
         }
       />
       {isPinned && (
-        <Chip label="Pin on the map" icon="location" selected onRemove={() => pin(null, null)} />
+        <Chip label="Pinned on the map" icon="location" selected onRemove={() => pin(null, null)} />
       )}
       <Sheet open={isSearching} onClose={() => setSearching(false)} title="Where is it?" tall>
         <PlaceSearch onPick={pick} autoFocus />
