@@ -55,8 +55,11 @@ export async function openUploadForm(request: Request): Promise<UploadForm> {
     parser.on("field", (name, value) => {
       if (name === "id") sent.id ??= value;
     });
-    // An error before the file is read would otherwise be thrown at the whole process.
-    parser.on("file", (_name, stream) => resolve(stream.on("error", () => {})));
+    parser.on("file", (_name, stream) => {
+      parser.removeAllListeners("field");
+      // An error before the file is read would otherwise be thrown at the whole process.
+      resolve(stream.on("error", () => {}));
+    });
     const body = request.body ? Readable.fromWeb(request.body as unknown as ReadableStream) : [];
     pipeline(body, parser).then(
       () => reject(new Refusal("invalid", "file: The form has no file")),

@@ -12,13 +12,13 @@ import {
   formWith,
   openUpload,
   pushAll,
-  pushGroup,
   storedBytes,
   storeFile,
 } from "../files/testing/uploads";
 import type { AnnouncedFile, OpenUpload } from "../files/testing/uploads";
 import type { Person } from "../testing/caller";
 import { eventually } from "../testing/eventually";
+import { groupOf, removeMember } from "../testing/records";
 import { startTestServer } from "../testing/testServer";
 import type { TestServer } from "../testing/testServer";
 
@@ -30,9 +30,7 @@ let groupId: string;
 beforeEach(async () => {
   server = await startTestServer();
   [ana, ben] = [await server.signIn("Ana"), await server.signIn("Ben")];
-  groupId = await pushGroup(ana);
-  const { code } = await ana.ok<{ code: string }>("POST", `/groups/${groupId}/invites`);
-  await ben.ok("POST", `/invites/${code}/join`);
+  groupId = await groupOf(ana, ben);
 });
 afterEach(() => server.stop());
 
@@ -48,15 +46,6 @@ async function halfUploaded(author: Person): Promise<[AnnouncedFile, OpenUpload]
   upload.send("first");
   await diskSettlesOn(["incoming"]);
   return [file, upload];
-}
-
-async function removeBen(): Promise<void> {
-  const membership = await server.parts.db
-    .selectFrom("memberships")
-    .selectAll()
-    .where("userId", "=", ben.id)
-    .executeTakeFirstOrThrow();
-  await pushAll(ana, [{ table: "memberships", record: { ...membership, deleted: true } }]);
 }
 
 describe("uploading", () => {
@@ -169,7 +158,7 @@ describe("an upload leaves nothing behind", () => {
 
   test("when its author is removed meanwhile", async () => {
     const [, upload] = await halfUploaded(ben);
-    await removeBen();
+    await removeMember(ana, ben, groupId);
     upload.send(" half");
     expect([(await upload.finish()).status, onDisk()]).toEqual([403, []]);
   });
@@ -225,7 +214,7 @@ describe("downloading", () => {
 
   test("is for present members only", async () => {
     const { id } = await storeFile(ben, groupId, "secret");
-    await removeBen();
+    await removeMember(ana, ben, groupId);
     expect(await ben.refused("GET", `/files/${id}`)).toMatchObject({ code: "not_a_member" });
     expect(await server.visitor.refused("GET", `/files/${id}`)).toMatchObject({ status: 401 });
     expect(await downloadText(ana, id)).toBe("secret");

@@ -13,9 +13,10 @@ import { Dice } from "@finds/core/search/testing/dice";
 import { randomQuery } from "@finds/core/search/testing/generators";
 import { snapshotOf } from "@finds/core/search/testing/snapshot";
 import { databasePath } from "../../db/open";
-import { downloadText, formWith, pushGroup, storedBytes } from "../../files/testing/uploads";
+import { downloadText, formWith, storedBytes } from "../../files/testing/uploads";
 import type { Person } from "../../testing/caller";
 import { eventually } from "../../testing/eventually";
+import { groupOf } from "../../testing/records";
 import { scratchFolder, spawnServer } from "./findsProcess";
 import { bytesOf, Traffic } from "./traffic";
 
@@ -97,7 +98,7 @@ export async function crashDrill(kills: number, seed: number): Promise<DrillRepo
   cleanUp.defer(async () => void (await server.stop()));
 
   let ana = await server.signIn("Ana");
-  const traffic = new Traffic(dice, await pushGroup(ana));
+  const traffic = new Traffic(dice, await groupOf(ana));
   const verified = new Set<string>();
   let killsMidUpload = 0;
 

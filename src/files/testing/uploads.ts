@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from "node:fs";
 import type { PushReply } from "@finds/core/api/shapes";
 import type { Person } from "../../testing/caller";
+import { findBy } from "../../testing/records";
 import { filesFolder } from "../folderStore";
 
 interface Addressed {
@@ -26,12 +27,6 @@ export async function pushAll(person: Person, changes: Addressed[]): Promise<Pus
   return reply;
 }
 
-export async function pushGroup(owner: Person): Promise<string> {
-  const record = { id: crypto.randomUUID(), name: "Papers", ownerId: owner.id, createdAt: 1 };
-  await pushAll(owner, [{ table: "groups", record }]);
-  return record.id;
-}
-
 /** Pushes a find and its `files` record, as a device does before it uploads. */
 export async function announceFile(
   author: Person,
@@ -39,9 +34,9 @@ export async function announceFile(
   fields: { sizeBytes: number; name?: string; mime?: string },
 ): Promise<AnnouncedFile> {
   const file = { id: crypto.randomUUID(), findId: crypto.randomUUID(), groupId };
-  const find = { id: file.findId, groupId, type: "file", title: "Ticket", fileId: file.id };
+  const find = findBy(author.id, groupId, { id: file.findId, type: "file", fileId: file.id });
   await pushAll(author, [
-    { table: "finds", record: { ...find, foundById: author.id, foundAt: 1, source: "app" } },
+    { table: "finds", record: find },
     { table: "files", record: { ...file, ...fields } },
   ]);
   return file;
