@@ -2,6 +2,7 @@ import { Slot } from "expo-router";
 import type { ReactNode } from "react";
 import { AppFrame } from "@/components/frame/AppFrame";
 import { SessionGate } from "@/components/frame/SessionGate";
+import { ShareReceiver } from "@/components/shares/ShareReceiver";
 import { IS_SIGN_IN_POPUP } from "@/platform/identity/askProviders";
 
 export { CrashScreen as ErrorBoundary } from "@/components/frame/CrashScreen";
@@ -12,6 +13,7 @@ export default function RootLayout(): ReactNode {
     <AppFrame>
       <SessionGate>
         <Slot />
+        <ShareReceiver />
       </SessionGate>
     </AppFrame>
   );

@@ -8,6 +8,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { openDatabase } from "@/platform/database/openDatabase";
 import { keepAppOffline } from "@/platform/host";
+import { removeAccountFiles } from "@/platform/files";
 import { accountKeyOf, serverAt, sessionStorageOf } from "./account";
 import type { Account } from "./account";
 import {
@@ -76,7 +77,11 @@ export async function openDevice(
   async function erase(): Promise<void> {
     await sessions.write(null);
     await close();
-    await Promise.all([connection.erase(), eraseServerReads(accountKey)]);
+    await Promise.all([
+      connection.erase(),
+      eraseServerReads(accountKey),
+      removeAccountFiles(accountKey),
+    ]);
   }
 
   const names = { userId, deviceId, serverUrl, accountKey, isDemo };

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { FindsBackground } from "@/components/finds/FindsBackground";
 import { SignInRedirect } from "@/components/frame/SignInRedirect";
 import { DeviceProvider } from "@/context/device";
 import { useSessionState } from "@/context/session";
@@ -11,6 +12,7 @@ export default function SignedInLayout(): ReactNode {
   if (state.phase !== "signedIn") return null;
   return (
     <DeviceProvider device={state.device}>
+      <FindsBackground />
       <BottomSheetModalProvider>
         <Stack screenOptions={{ headerShown: false }} />
       </BottomSheetModalProvider>

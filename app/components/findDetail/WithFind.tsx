@@ -1,6 +1,7 @@
 import { readFind } from "@finds/core/device/reads/finds";
 import type { FindDetail } from "@finds/core/device/reads/finds";
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { goBack, Screen } from "@/components/ui/Screen";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/States";
@@ -11,11 +12,13 @@ const TOPICS = ["finds", "files", "findCollections", "collections", "groups"] as
 
 interface WithFindProps {
   findId: string;
+  /** Keeps a form on screen if someone deletes its find, so that nothing typed vanishes. */
+  outlivesDelete?: boolean;
   children: (detail: FindDetail) => ReactNode;
 }
 
 /** A link or the server's search can lead to a find that hasn't been pulled, so it pulls first. */
-export function WithFind({ findId, children }: WithFindProps): ReactNode {
+export function WithFind({ findId, outlivesDelete, children }: WithFindProps): ReactNode {
   const { sync } = useDevice();
   const detail = useLocalQuery(["find", findId], TOPICS, (store) => readFind(store, findId));
   const pull = useQuery({
@@ -30,7 +33,11 @@ export function WithFind({ findId, children }: WithFindProps): ReactNode {
     gcTime: 0,
   });
 
-  if (detail.data) return children(detail.data);
+  const [lastSeen, setLastSeen] = useState<FindDetail>();
+  if (outlivesDelete && detail.data && !lastSeen) setLastSeen(detail.data);
+
+  const shown = detail.data ?? lastSeen;
+  if (shown) return children(shown);
   return (
     <Screen title="Find">
       {detail.error ? (

@@ -1,10 +1,9 @@
 import { useEffect } from "react";
-import type { ReactNode } from "react";
 import { useTransfers } from "./useTransfers";
 
 /** Runs uploads and link look-ups for as long as someone is signed in. */
-export function FindsBackground({ children }: { children?: ReactNode }): ReactNode {
+export function FindsBackground(): null {
   const transfers = useTransfers();
   useEffect(() => transfers.start(), [transfers]);
-  return children;
+  return null;
 }

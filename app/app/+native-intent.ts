@@ -1,0 +1,11 @@
+/** These links carry no route: expo-share-intent and expo-auth-session read them themselves. */
+export function redirectSystemPath({
+  path,
+  initial,
+}: {
+  path: string;
+  initial: boolean;
+}): string | null {
+  if (!/dataUrl=|oauthredirect/.test(path)) return path;
+  return initial ? "/" : null;
+}

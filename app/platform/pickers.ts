@@ -1,0 +1,71 @@
+import type { Attachment } from "@finds/core/finds/save";
+import { LIMITS } from "@finds/core/records/limits";
+import { Refusal } from "@finds/core/refusal";
+import { acceptFile, isPicture } from "@finds/core/uploads/fileTypes";
+import type { OfferedFile } from "@finds/core/uploads/fileTypes";
+import { getDocumentAsync } from "expo-document-picker";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import type { ImagePickerResult } from "expo-image-picker";
+import { measure } from "./files";
+
+export type Picked = Omit<OfferedFile, "sizeBytes">;
+export type MediaKind = "images" | "videos";
+
+const THUMBNAIL_WIDTH = 240;
+
+/** The system shows this permission's prompt once; after that only Settings can grant it. */
+export function permissionRefused(what: string, instead: string): Refusal {
+  return new Refusal(
+    "permission",
+    `Finds may not use the ${what}. Allow it in Settings, or ${instead}.`,
+  );
+}
+
+function firstMedia({ assets }: ImagePickerResult): Picked | null {
+  const [asset] = assets ?? [];
+  return asset ? { uri: asset.uri, name: asset.fileName, mime: asset.mimeType } : null;
+}
+
+/** The system's picker needs no permission. */
+export async function pickFromGallery(kind: MediaKind): Promise<Picked | null> {
+  return firstMedia(await launchImageLibraryAsync({ mediaTypes: [kind] }));
+}
+
+export async function captureWithCamera(kind: MediaKind): Promise<Picked | null> {
+  if (!(await requestCameraPermissionsAsync()).granted) {
+    throw permissionRefused("camera", "choose from your gallery");
+  }
+  return firstMedia(await launchCameraAsync({ mediaTypes: [kind] }));
+}
+
+export async function pickFile(type = "*/*"): Promise<Picked | null> {
+  const [asset] = (await getDocumentAsync({ type })).assets ?? [];
+  return asset ? { uri: asset.uri, name: asset.name, mime: asset.mimeType } : null;
+}
+
+async function thumbnailOf(uri: string): Promise<string | null> {
+  const image = await ImageManipulator.manipulate(uri)
+    .resize({ width: THUMBNAIL_WIDTH })
+    .renderAsync();
+  const { base64 } = await image.saveAsync({
+    base64: true,
+    compress: 0.6,
+    format: SaveFormat.JPEG,
+  });
+  const thumbnail = `data:image/jpeg;base64,${base64}`;
+  return base64 && thumbnail.length <= LIMITS.thumbnail ? thumbnail : null;
+}
+
+/** Measures the file itself: the server wants the exact size, and pickers may give another. */
+export async function attach(picked: Picked): Promise<Attachment> {
+  const { sizeBytes, mime } = await measure(picked.uri);
+  const file = acceptFile({ ...picked, sizeBytes, mime: picked.mime || mime });
+  // A picture that this device can't decode, such as HEIC in a browser, is saved all the same.
+  const thumbnail = isPicture(file.mime) ? await thumbnailOf(file.uri).catch(() => null) : null;
+  return { ...file, thumbnail };
+}
