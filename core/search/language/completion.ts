@@ -80,7 +80,7 @@ export function placeBeingTyped({ qualifier }: ReadTerm): string | null {
 export function placeCompletions(
   { qualifier }: ReadTerm,
   towns: readonly Town[],
-  saved: readonly (Position & { name: string })[],
+  saved: readonly (Position & { name: string; region?: string })[],
 ): Completion[] {
   const field = qualifier?.field === "foundNear" ? "foundNear" : "locatedNear";
   const radiusKm = radiusIn(qualifier?.value ?? "") ?? DEFAULT_RADIUS_KM;
@@ -88,7 +88,7 @@ export function placeCompletions(
   return [...towns.slice(0, leading), ...saved, ...towns.slice(leading)]
     .slice(0, MOST_COMPLETIONS)
     .map((place) => ({
-      label: "region" in place ? `${place.name}, ${place.region}` : place.name,
+      label: place.region ? `${place.name}, ${place.region}` : place.name,
       filters: [areaAround(field, place, radiusKm)],
     }));
 }

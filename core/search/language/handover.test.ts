@@ -40,7 +40,7 @@ async function scene(titles = ["sofa", "lamp"]) {
     device: device.calls,
     server: server.calls,
     wait: (ms: number) => (clock.advance(ms), settle()),
-    shown() {
+    shown: () => {
       const { from, result } = handover.current();
       return [from, ...(result?.hits.map((hit) => hit.find.title) ?? [])];
     },

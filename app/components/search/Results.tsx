@@ -1,0 +1,104 @@
+import { space } from "@finds/core/look/tokens";
+import { withoutFields } from "@finds/core/search/language/filters";
+import type { SearchState } from "@finds/core/search/language/filters";
+import { fieldsOfChip } from "@finds/core/search/language/labels";
+import type { ChipName } from "@finds/core/search/language/labels";
+import type { ReadingContext } from "@finds/core/search/language/qualifiers";
+import type { Hit } from "@finds/core/search/result";
+import { FlashList } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
+import { memo, useEffect, useRef } from "react";
+import type { ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { FindCard } from "@/components/finds/FindCard";
+import { ErrorState, LoadingState } from "@/components/ui/States";
+import { AppliedChips } from "./FilterChips";
+import { KeptSearches } from "./KeptSearches";
+import { NoResults } from "./NoResults";
+import { ResultsHeader } from "./ResultsHeader";
+import type { ShownAnswer } from "./useAnswer";
+
+interface ResultsProps {
+  answer: ShownAnswer;
+  context: ReadingContext;
+  onPick: (state: SearchState) => void;
+  onOpenSheet: (sheet: ChipName | "sort") => void;
+  onOpenFind: (findId: string, state: SearchState) => void;
+}
+
+const Gap = (): ReactNode => <View style={styles.gap} />;
+const keyOf = (hit: Hit): string => hit.find.id;
+const NOT_ANCHORED = { disabled: true };
+
+/** It depends on the answer and not on the box, so a keystroke draws the list only once. */
+export const Results = memo(function Results(props: ResultsProps) {
+  const { answer, context, onPick, onOpenSheet, onOpenFind } = props;
+  const { state, result, error } = answer;
+  const { vocabulary } = context;
+  const list = useRef<FlashListRef<Hit>>(null);
+  const isScrolled = useRef(false);
+
+  useEffect(() => {
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [state]);
+
+  if (!state) return <LoadingState />;
+  const isBlank = state.text === "" && state.filters.length === 0;
+  const queryText = result?.correctedText ?? state.text;
+
+  return (
+    <FlashList
+      ref={list}
+      data={result?.hits}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <FindCard
+          hit={item}
+          queryText={queryText}
+          onPress={() => onOpenFind(item.find.id, state)}
+        />
+      )}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        <>
+          {isBlank && <KeptSearches vocabulary={vocabulary} onPick={onPick} />}
+          <AppliedChips
+            filters={state.filters}
+            vocabulary={vocabulary}
+            onOpen={onOpenSheet}
+            onRemove={(chip) =>
+              onPick({ ...state, filters: withoutFields(state.filters, fieldsOfChip(chip)) })
+            }
+          />
+          {result && (
+            <ResultsHeader state={state} result={result} onSort={() => onOpenSheet("sort")} />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        result && (
+          <NoResults
+            state={state}
+            waysOut={result.waysOut ?? []}
+            context={context}
+            onPick={onPick}
+          />
+        )
+      }
+      ListFooterComponent={error && <ErrorState error={error} onRetry={answer.retry} />}
+      onEndReached={answer.loadMore}
+      onEndReachedThreshold={1}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      maintainVisibleContentPosition={NOT_ANCHORED}
+      keyboardShouldPersistTaps="handled"
+      // In a browser any scroll would take the focus from the box, also the jump to the top.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  gap: { height: space.md },
+});

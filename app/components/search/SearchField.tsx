@@ -1,0 +1,101 @@
+import { space } from "@finds/core/look/tokens";
+import type { Completion } from "@finds/core/search/language/completion";
+import type { SearchState } from "@finds/core/search/language/filters";
+import type { ChipName } from "@finds/core/search/language/labels";
+import { offersIn } from "@finds/core/search/language/phrases";
+import { readBox, submitBox, typeInto } from "@finds/core/search/language/typing";
+import { SEARCH_LIMITS } from "@finds/core/search/query";
+import { useRef } from "react";
+import type { ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import type { TextInput } from "react-native";
+import { IconButton } from "@/components/ui/IconButton";
+import { TextField } from "@/components/ui/TextField";
+import { Completions } from "./Completions";
+import { FilterChips } from "./FilterChips";
+import { Offers } from "./Offers";
+import type { SearchBoxControls } from "./useSearchBox";
+
+interface SearchFieldProps {
+  controls: SearchBoxControls;
+  onOpenChip: (chip: ChipName) => void;
+  onSubmit: (state: SearchState) => void;
+}
+
+/** The box, and under it the filter chips or, while a qualifier is being typed, its completions. */
+export function SearchField({ controls, onOpenChip, onSubmit }: SearchFieldProps): ReactNode {
+  const { box, open, problems, context, edit, show } = controls;
+  const input = useRef<TextInput>(null);
+  const firstCompletion = useRef<Completion | undefined>(undefined);
+  const offers = offersIn(box.typed, context);
+  const [unread] = problems;
+
+  function submit(): void {
+    const submitted = submitBox(box, firstCompletion.current?.filters, context);
+    edit(submitted);
+    onSubmit(readBox(submitted, context).state);
+  }
+
+  return (
+    <View style={styles.top}>
+      <TextField
+        ref={input}
+        role="searchbox"
+        label="Search finds"
+        hideLabel
+        rounded
+        icon="search"
+        placeholder="Try “sofa under €900 last week”"
+        value={box.typed}
+        onChangeText={(typed) => edit((before) => typeInto(before, typed))}
+        onSubmitEditing={submit}
+        blurOnSubmit={Platform.OS !== "web"}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        error={
+          controls.state.text.length > SEARCH_LIMITS.text
+            ? `A search can have at most ${SEARCH_LIMITS.text} characters`
+            : undefined
+        }
+        hint={unread && `“${unread.raw}” is searched as text. ${unread.problem}.`}
+        style={styles.field}
+        trailing={
+          (box.typed !== "" || box.filters.length > 0) && (
+            <IconButton
+              icon="close-circle"
+              label="Clear search"
+              color="quietText"
+              style={styles.clear}
+              onPress={() => {
+                show({ text: "", filters: [] });
+                input.current?.focus();
+              }}
+            />
+          )
+        }
+      />
+      {open?.qualifier && (
+        <Completions
+          ref={firstCompletion}
+          term={open}
+          controls={controls}
+          onTaken={() => input.current?.focus()}
+        />
+      )}
+      {/* Hidden rather than unmounted: bringing twelve chips back would stall a keystroke. */}
+      <View style={open?.qualifier && styles.hidden}>
+        <FilterChips onOpen={onOpenChip} />
+      </View>
+      {offers.length > 0 && <Offers offers={offers} controls={controls} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingTop: 2 },
+  field: { marginHorizontal: space.lg, marginBottom: space.xs },
+  clear: { marginRight: -space.sm },
+  hidden: { display: "none" },
+});
