@@ -3,6 +3,7 @@ import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { typeScale } from "@finds/core/look/tokens";
+import { Platform } from "react-native";
 import type { TextStyle } from "react-native";
 
 export type TextVariant = keyof typeof typeScale;
@@ -14,8 +15,11 @@ export const FONTS = {
   ...Ionicons.font,
 };
 
+/** Figtree has only Latin letters, and a browser's own fallback has serifs. */
+const OTHER_SCRIPTS = Platform.OS === "web" ? ", system-ui, sans-serif" : "";
+
 /** Each weight is its own family: Android can't pick a weight from fonts loaded at run time. */
 export function typeStyle(variant: TextVariant): TextStyle {
   const { fontSize, lineHeight, weight } = typeScale[variant];
-  return { fontSize, lineHeight, fontFamily: `Figtree${weight}` };
+  return { fontSize, lineHeight, fontFamily: `Figtree${weight}${OTHER_SCRIPTS}` };
 }

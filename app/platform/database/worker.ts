@@ -47,7 +47,12 @@ function rowsOf(statement: PreparedStatement, parameters: readonly SqlValue[]): 
   const rows: unknown[] = [];
   try {
     if (parameters.length > 0) statement.bind([...parameters]);
-    while (statement.step()) rows.push(statement.get({}));
+    // `get({})` would read every column's name again for each row.
+    let names: string[] | undefined;
+    while (statement.step()) {
+      names ??= statement.getColumnNames();
+      rows.push(Object.fromEntries(names.map((name, index) => [name, statement.get(index)])));
+    }
   } finally {
     statement.reset(true);
   }

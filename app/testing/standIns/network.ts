@@ -23,16 +23,29 @@ export function goOffline(): void {
   answers.clear();
 }
 
+function fieldsOf(body: unknown): SentRequest["body"] {
+  if (typeof body !== "string") return {};
+  return body.startsWith("{") ? JSON.parse(body) : Object.fromEntries(new URLSearchParams(body));
+}
+
 export async function standInFetch(address: string, init: RequestInit = {}): Promise<unknown> {
   const url = new URL(address);
   const reply = answers.get(`${init.method ?? "GET"} ${url.pathname}`);
   if (!reply) throw new TypeError("Network request failed");
-  const body = typeof init.body === "string" ? JSON.parse(init.body) : {};
-  const json = (await reply({ url, body })) as { refusedWith?: number } | undefined;
+  const json = (await reply({ url, body: fieldsOf(init.body) })) as
+    | { refusedWith?: number }
+    | undefined;
   const status = json?.refusedWith ?? 200;
   const text = JSON.stringify(json ?? {});
   const headers = new Map([["content-type", "application/json"]]);
-  return { status, ok: status === 200, headers, body: text, text: async () => text };
+  return {
+    status,
+    ok: status === 200,
+    headers,
+    body: text,
+    text: async () => text,
+    json: async () => json,
+  };
 }
 
 /** A socket that never connects. */
