@@ -40,6 +40,7 @@ async function keepBetween(
 ): Promise<void> {
   finds.keep(await scope.withValue(column));
   (await scope.blocksOf(column)).forEach(({ values, min, max }, block) => {
+    if (!finds.hasAny(block, 1)) return;
     if (max < low || min > high) finds.clearBlock(block);
     else if (min < low || max > high) {
       finds.filterBlock(block, (row) => {

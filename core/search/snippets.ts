@@ -37,7 +37,7 @@ function firstSnippet(fields: readonly Field[], terms: Term[], missing: Term[]):
   return null;
 }
 
-/** For each find whose title lacks a term, the first other field that holds one of those. */
+/** Takes finds whose titles lack some term. Shows the first other field that holds one of those. */
 export async function snippetsOf(
   db: Db,
   finds: readonly Find[],
@@ -46,9 +46,9 @@ export async function snippetsOf(
   const snippets = new Map<string, Snippet | null>();
   const unexplained = new Map<string, Term[]>();
   for (const find of finds) {
-    const inTitle = occurrencesIn(find.title, terms).map(({ term }) => term);
+    const inTitle =
+      terms.length > 1 ? occurrencesIn(find.title, terms).map(({ term }) => term) : [];
     const missing = terms.filter((term) => !inTitle.includes(term));
-    if (missing.length === 0) continue;
     const snippet = firstSnippet(ownFields(find), terms, missing);
     if (snippet) snippets.set(find.id, snippet);
     else unexplained.set(find.id, missing);

@@ -1,7 +1,7 @@
 import { groupBy } from "../../lists";
 import { canonicalEmoji } from "../../records/emoji";
 import type { Find, FindCollection, ReactionCount, Reaction } from "../../records/types";
-import { labelKey } from "../text/fold";
+import { byCodePoint, labelKey } from "../text/fold";
 import { labels, numbers, texts } from "./kinds";
 import type { ColumnKind, NumberBlock } from "./kinds";
 import type { LabelIndex } from "./labels";
@@ -62,12 +62,15 @@ export const FIND_COLUMNS = {
   tagKey: column("tagKey", labels, (find: Find) => find.tags.map(labelKey)),
 };
 
-/** Distinct members per emoji. */
+/** Distinct members per emoji, largest first. */
 export function countReactions(reactions: readonly Reaction[]): ReactionCount[] {
-  return [...groupBy(reactions, ({ emoji }) => canonicalEmoji(emoji))].map(([emoji, given]) => ({
-    emoji,
-    count: new Set(given.map(({ userId }) => userId)).size,
-  }));
+  return [...groupBy(reactions, ({ emoji }) => canonicalEmoji(emoji))]
+    .map(([emoji, given]) => ({ emoji, count: new Set(given.map(({ userId }) => userId)).size }))
+    .sort((a, b) => b.count - a.count || byCodePoint(a.emoji, b.emoji));
+}
+
+function reactionLabels(counts: ReactionCount[]): string[] {
+  return counts.map(({ emoji, count }) => `${count} ${emoji}`);
 }
 
 export function reactionCountOf(label: string): ReactionCount {
@@ -76,8 +79,10 @@ export function reactionCountOf(label: string): ReactionCount {
 }
 
 export const REACTION_COLUMNS = {
-  reactions: column("reactions", labels, (counts: ReactionCount[]) =>
-    counts.map(({ emoji, count }) => `${count} ${emoji}`),
+  reactions: column("reactions", labels, reactionLabels),
+  /** The same labels by find, for a hit to show. */
+  reactionList: column("reactionList", texts, (counts: ReactionCount[]) =>
+    reactionLabels(counts).join(),
   ),
   reactionTotal: column(
     "reactionTotal",

@@ -25,7 +25,7 @@ export class FindSet {
   }
 
   /** Adds slots of the group whose blocks start at `firstBlock`. */
-  add(firstBlock: number, slots: ArrayLike<number>): void {
+  add(firstBlock: number, slots: Int32Array): void {
     const { words } = this;
     for (let at = 0; at < slots.length; at++) {
       const slot = slots[at] as number;

@@ -40,18 +40,19 @@ export const numbers: ColumnKind<number | null, NumberBlock, NumberBlock[]> = {
   read(json) {
     const list = parseList<number | null>(json);
     const values = new Float64Array(list.length).fill(NaN);
-    const rows: number[] = [];
+    const rows = new Int32Array(list.length);
+    let filled = 0;
     let [min, max] = [Infinity, -Infinity];
     for (let row = 0; row < list.length; row++) {
       const value = list[row];
       if (value == null) continue;
       values[row] = value;
-      rows.push(row);
+      rows[filled++] = row;
       if (value < min) min = value;
       if (value > max) max = value;
     }
     const present = FindSet.empty(1);
-    present.add(0, rows);
+    present.add(0, rows.subarray(0, filled));
     return { values, present, min, max };
   },
 };
@@ -64,12 +65,12 @@ export const labels: ColumnKind<readonly string[], LabelBlock, LabelIndex> = {
 };
 
 /** Parsed on first use, since a page of hits touches few blocks. */
-export const texts: ColumnKind<string | null, TextBlock, TextBlock[]> = {
-  blank: null,
+export const texts: ColumnKind<string, TextBlock, TextBlock[]> = {
+  blank: "",
   join: (blocks) => blocks,
   write: writeByRow,
   read(json) {
     let list: string[] | undefined;
-    return (row) => (list ??= parseList<string>(json))[row] as string;
+    return (row) => (list ??= parseList<string>(json))[row] ?? "";
   },
 };

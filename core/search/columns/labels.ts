@@ -3,10 +3,12 @@ import { BLOCK_SIZE } from "./findSet";
 /** A block as stored: its labels, how many rows carry each, and those rows one label after another. */
 export type LabelBlock = [labels: string[], sizes: number[], rows: number[]];
 
+const NO_SLOTS = new Int32Array(0);
+
 /** A group's finds by label, in flat arrays because facets walk all of it. */
 export class LabelIndex {
   readonly labels: string[] = [];
-  /** The slots of `labels[n]` run from `starts[n]` up to `starts[n + 1]`, in ascending order. */
+  /** The slots of `labels[n]` run from `starts[n]` up to `starts[n + 1]`. */
   readonly starts: Int32Array;
   readonly slots: Int32Array;
   private readonly numbers = new Map<string, number>();
@@ -42,21 +44,7 @@ export class LabelIndex {
     if (number === undefined) return NO_SLOTS;
     return this.slots.subarray(this.starts[number], this.starts[number + 1]);
   }
-
-  labelsOf(slot: number): string[] {
-    return this.labels.filter((_, number) => {
-      let [low, high] = [this.starts[number] as number, (this.starts[number + 1] as number) - 1];
-      while (low < high) {
-        const middle = (low + high) >> 1;
-        if ((this.slots[middle] as number) < slot) low = middle + 1;
-        else high = middle;
-      }
-      return this.slots[low] === slot;
-    });
-  }
 }
-
-const NO_SLOTS = new Int32Array(0);
 
 /** The block with these rows' labels replaced. */
 export function relabelled(
@@ -71,11 +59,9 @@ export function relabelled(
   });
   for (const [row, rowLabels] of values) {
     for (const label of rowLabels) {
-      const own = rowsOf.get(label) ?? [];
-      let at = own.length;
-      while (at > 0 && (own[at - 1] as number) > row) at--;
-      if (own[at - 1] !== row) own.splice(at, 0, row);
-      rowsOf.set(label, own);
+      const own = rowsOf.get(label);
+      if (!own) rowsOf.set(label, [row]);
+      else if (own[own.length - 1] !== row) own.push(row);
     }
   }
   const lists = [...rowsOf.values()];

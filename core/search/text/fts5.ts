@@ -50,6 +50,18 @@ const matchingRows = precompiled((db, { expressions }: { expressions: string }) 
     `.compile(db),
 }));
 
+function matchesIn(listed: string): TextMatches {
+  const rows = JSON.parse(`[${listed}]`) as number[];
+  // Whole finds fill it from the front, and titles from the back.
+  const slots = new Int32Array(rows.length);
+  let [front, back] = [0, rows.length];
+  for (let at = 0; at < rows.length; at++) {
+    const row = rows[at] as number;
+    slots[row & 1 ? --back : front++] = row >> 1;
+  }
+  return { slots: slots.subarray(0, front), titleSlots: slots.subarray(back) };
+}
+
 async function changeCount(tx: Db): Promise<number> {
   const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(tx);
   return rows[0]?.count ?? 0;
@@ -102,13 +114,7 @@ export const textIndex: TextIndex = {
   async match(db, groups, terms, needs) {
     const expressions = JSON.stringify(groups.map((group) => expression(group, terms, needs)));
     const rows = await matchingRows(db, { expressions });
-    return rows.map((matched) => {
-      const matches: TextMatches = { slots: [], titleSlots: [] };
-      for (const row of JSON.parse(`[${matched.rows ?? ""}]`) as number[]) {
-        (row & 1 ? matches.titleSlots : matches.slots).push(row >> 1);
-      }
-      return matches;
-    });
+    return rows.map((matched) => matchesIn(matched.rows ?? ""));
   },
 
   wordsLike,

@@ -10,9 +10,9 @@ export interface TextEntry {
 }
 
 export interface TextMatches {
-  slots: number[];
+  slots: Int32Array;
   /** Those of `slots` whose title alone satisfies the terms. */
-  titleSlots: number[];
+  titleSlots: Int32Array;
 }
 
 /** All that search asks of a database's text engine. Groups go by their index number. */
