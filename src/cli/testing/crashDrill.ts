@@ -95,7 +95,7 @@ export async function crashDrill(kills: number, seed: number): Promise<DrillRepo
   const dice = new Dice(seed);
   let server = await spawnServer({ cwd: folder.path });
   await using cleanUp = new AsyncDisposableStack();
-  cleanUp.defer(async () => void (await server.stop()));
+  cleanUp.defer(() => server[Symbol.asyncDispose]());
 
   let ana = await server.signIn("Ana");
   const traffic = new Traffic(dice, await groupOf(ana));

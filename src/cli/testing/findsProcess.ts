@@ -102,6 +102,8 @@ export async function spawnServer(options: Launch, args = ["--api-only"]): Promi
       const proof = { email, code, displayName, platform: "web" };
       return resume({ session: await visitor.ok<SignedIn>("POST", "/auth/verify", proof) });
     },
-    [Symbol.asyncDispose]: async () => void (await stop()),
+    async [Symbol.asyncDispose]() {
+      await stop();
+    },
   };
 }
