@@ -28,14 +28,16 @@ export async function type(page: Page, field: string, text: string): Promise<voi
   await page.keyboard.type(text);
 }
 
-/** Clicks the button or tick box with this label. */
+/** Clicks the control with this label. */
 export function press(page: Page, label: string): Promise<void> {
   return eventually(() =>
     page.$$eval(
-      "button, label",
+      "button, label, [role=tab], :is(a, button, [role=link]) *",
       (controls, wanted) => {
-        const control = controls.find(({ textContent }) => textContent === wanted);
-        if (!control?.checkVisibility()) throw new Error(`Nothing is labelled ${wanted}`);
+        const control = controls.find(
+          (each) => each.textContent === wanted && each.checkVisibility(),
+        );
+        if (!control) throw new Error(`Nothing is labelled ${wanted}`);
         (control as HTMLElement).click();
       },
       label,
