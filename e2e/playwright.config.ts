@@ -18,7 +18,7 @@ export default defineConfig({
     serviceWorkers: "block",
     launchOptions: {
       executablePath: programPath("chromium"),
-      args: ["--disable-background-networking", "--disable-component-update", "--disable-quic"],
+      args: ["--disable-background-networking", "--disable-component-update", "--disable-quic", "--use-fake-device-for-media-stream"],
     },
   },
 });
