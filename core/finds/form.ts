@@ -158,7 +158,9 @@ const WRITTEN_FROM: [stored: (keyof FindContent)[], typed: (keyof FindFormValues
 /** Only what the person changed, so that what synced in while the form was open stays. */
 export function changedFields(opened: FindFormValues, typed: FindFormValues): Partial<FindContent> {
   const content = editedFindSchema.parse(typed);
+  const isPriced = Boolean(opened.price.trim() || typed.price.trim());
   const differs = (field: keyof FindFormValues): boolean =>
+    (isPriced || field !== "currency") &&
     JSON.stringify(opened[field]) !== JSON.stringify(typed[field]);
   const fields = WRITTEN_FROM.flatMap(([stored, sources]) => (sources.some(differs) ? stored : []));
   return Object.fromEntries(fields.map((field) => [field, content[field]]));
