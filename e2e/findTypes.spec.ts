@@ -9,7 +9,9 @@ import type { Device } from "./support/test";
 const sample = (name: string): string => join(import.meta.dirname, "samples", name);
 
 /** Ana's and Ben's devices, both on their group's finds. */
-const test = base.extend<{ pair: { ana: Device; ben: Device; storedFinds: () => Promise<unknown[]> } }>({
+const test = base.extend<{
+  pair: { ana: Device; ben: Device; storedFinds: () => Promise<unknown[]> };
+}>({
   pair: async ({ newPerson, openDevice }, provide) => {
     const [ana, ben] = [await newPerson("Ana"), await newPerson("Ben")];
     const path = `/groups/${(await ana.createGroup("Lisbon trip", ben)).id}?segment=finds`;
@@ -21,7 +23,11 @@ const test = base.extend<{ pair: { ana: Device; ben: Device; storedFinds: () => 
   },
 });
 
-async function addFile(page: Page, type: string, file: Parameters<typeof chooseFile>[2]): Promise<void> {
+async function addFile(
+  page: Page,
+  type: string,
+  file: Parameters<typeof chooseFile>[2],
+): Promise<void> {
   await startAdding(page, type);
   await chooseFile(page, /Photo|Video/.test(type) ? "Choose from gallery" : "Choose a file", file);
   await button(page, "Remove the file").waitFor();
@@ -68,18 +74,24 @@ test("a contact", async ({ pair: { ana, ben } }) => {
   await expect(button(ben.page, "+351 912 345 678, Call")).toBeVisible();
 });
 
-test("a photo saved offline uploads after a restart, and lists show it without its bytes", async ({ pair: { ana, ben } }) => {
+test("a photo whose upload is cut by a restart goes up afterwards, and lists show it without its bytes", async ({
+  pair: { ana, ben },
+}) => {
   const downloads: string[] = [];
-  ben.page.on("request", (request) => request.url().includes("/files/") && downloads.push(request.url()));
-  await ana.page.route("**/files", (route) => route.abort());
+  ben.page.on(
+    "request",
+    (request) => request.url().includes("/files/") && downloads.push(request.url()),
+  );
+  await ana.page.route("**/files", () => {}, { times: 1 });
   await addFile(ana.page, "Photo", sample("photo.jpg"));
-  await expect(findCard(ben.page, "photo.jpg").locator("img")).toHaveAttribute("src", /^data:image\/jpeg/);
+  await expect(findCard(ben.page, "photo.jpg").locator("img")).toHaveAttribute(
+    "src",
+    /^data:image\/jpeg/,
+  );
   expect(downloads).toEqual([]);
   await findCard(ben.page, "photo.jpg").click();
   await expect(ben.page.getByText("Not uploaded yet")).toBeVisible();
 
-  await ana.page.unrouteAll();
-  await ana.page.clock.setSystemTime(Date.now() + 120_000);
   await ana.page.reload();
   const picture = ben.page.locator('img[src^="blob:"]');
   await expect(picture).toHaveJSProperty("naturalWidth", 640);
@@ -117,13 +129,21 @@ test("audio, chosen and recorded", async ({ pair: { ana, ben } }) => {
   }
 });
 
-test("any file downloads with its bytes and name, and a page never runs", async ({ pair: { ana, ben } }) => {
+test("any file downloads with its bytes and name, and a page never runs", async ({
+  pair: { ana, ben },
+}) => {
   const name = "旅程 final.html";
   const buffer = Buffer.from("<script>localStorage.ran = 1</script>");
   await addFile(ana.page, "File", { name, mimeType: "text/html", buffer });
   await findCard(ben.page, name).click();
   await expect(ben.page.getByText("localStorage.ran")).toBeVisible();
-  const [download] = await Promise.all([ben.page.waitForEvent("download"), button(ben.page, "Download").click()]);
-  expect([download.suggestedFilename(), await readFile(await download.path())]).toEqual([name, buffer]);
+  const [download] = await Promise.all([
+    ben.page.waitForEvent("download"),
+    button(ben.page, "Download").click(),
+  ]);
+  expect([download.suggestedFilename(), await readFile(await download.path())]).toEqual([
+    name,
+    buffer,
+  ]);
   expect(await ben.page.evaluate("localStorage.ran")).toBeUndefined();
 });

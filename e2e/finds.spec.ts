@@ -5,17 +5,21 @@ import { button } from "./support/screens";
 import { listenOnLoopback } from "./support/server";
 import { expect, expectAccessible, test } from "./support/test";
 
-const LAMP_PAGE = `<title>Shop</title><script type="application/ld+json">${JSON.stringify({
+const LAMP_PAGE = `<title>Brass lamp</title><script type="application/ld+json">${JSON.stringify({
   "@type": "Product",
   name: "Brass lamp",
   brand: { name: "Acme" },
   offers: { price: "40.00", priceCurrency: "EUR" },
 })}</script>`;
-const shop = createServer((_request, response) => response.setHeader("content-type", "text/html").end(LAMP_PAGE));
+const shop = createServer((_request, response) =>
+  response.setHeader("content-type", "text/html").end(LAMP_PAGE),
+);
 const shopUrl = await listenOnLoopback(shop.unref());
 test.use({ serverEnv: { META_ALLOW_HOSTS: new URL(shopUrl).host } });
 
-const allFinds = (groupId: string): { path: string } => ({ path: `/groups/${groupId}?segment=finds` });
+const allFinds = (groupId: string): { path: string } => ({
+  path: `/groups/${groupId}?segment=finds`,
+});
 
 async function addCollection(page: Page, opener: string, name: string): Promise<void> {
   await button(page, opener).click();
@@ -29,8 +33,12 @@ const openCollection = (page: Page, name: string): Promise<void> =>
 test("2. Offline find", async ({ newPerson, openDevice }) => {
   const ana = await newPerson("Ana");
   const { id } = await ana.createGroup("Lisbon trip");
-  const [phone, tablet] = [await openDevice(ana, allFinds(id)), await openDevice(ana, allFinds(id))];
-  for (const { page } of [phone, tablet]) await expect(page.getByText("No finds yet")).toBeVisible();
+  const [phone, tablet] = [
+    await openDevice(ana, allFinds(id)),
+    await openDevice(ana, allFinds(id)),
+  ];
+  for (const { page } of [phone, tablet])
+    await expect(page.getByText("No finds yet")).toBeVisible();
 
   await phone.goOffline();
   await startAdding(phone.page, "Link");
@@ -47,7 +55,9 @@ test("2. Offline find", async ({ newPerson, openDevice }) => {
 
 test("3. Sub-collections", async ({ newPerson, openDevice }) => {
   const ana = await newPerson("Ana");
-  const { page } = await openDevice(ana, { path: `/groups/${(await ana.createGroup("Lisbon trip")).id}` });
+  const { page } = await openDevice(ana, {
+    path: `/groups/${(await ana.createGroup("Lisbon trip")).id}`,
+  });
   await addCollection(page, "Add collection", "Stay");
   await openCollection(page, "Stay");
   await addCollection(page, "Add sub-collection", "Hotels");
@@ -57,7 +67,9 @@ test("3. Sub-collections", async ({ newPerson, openDevice }) => {
   await field(page, "Title").fill("Casa do Miradouro");
   await save(page);
   await expect(findCard(page, "Casa do Miradouro")).toBeVisible();
-  await expect(page.getByRole("navigation", { name: "Breadcrumb" })).toHaveText(/Lisbon trip.*Stay.*Hotels/);
+  await expect(page.getByRole("navigation", { name: "Breadcrumb" })).toHaveText(
+    /Lisbon trip.*Stay.*Hotels/,
+  );
   await expectAccessible(page);
 
   for (const name of ["Third", "Fourth", "Fifth"]) {
@@ -87,7 +99,9 @@ test("4. Share from another app", async ({ newPerson, openDevice }) => {
   await button(page, "Done").click();
   await save(page);
   await expect.poll(() => ana.pull("findCollections")).toMatchObject([{ collectionId: lights.id }]);
-  expect(await ana.pull("finds")).toMatchObject([{ title: "Brass lamp", source: "share", groupId: flat.id }]);
+  expect(await ana.pull("finds")).toMatchObject([
+    { title: "Brass lamp", source: "share", groupId: flat.id },
+  ]);
 
   await page.goto(path);
   await expect(page.getByText("You've already saved this")).toBeVisible();
@@ -102,7 +116,10 @@ test("10. Conflicting edits", async ({ newPerson, openDevice }) => {
     await button(device.page, "Edit").click();
     await device.goOffline();
   }
-  for (const [{ page }, title] of [[earlier, "Earlier edit"], [later, "Later edit"]] as const) {
+  for (const [{ page }, title] of [
+    [earlier, "Earlier edit"],
+    [later, "Later edit"],
+  ] as const) {
     await field(page, "Title").fill(title);
     await save(page);
     await expect(page.getByRole("heading", { name: title })).toBeVisible();
@@ -111,10 +128,14 @@ test("10. Conflicting edits", async ({ newPerson, openDevice }) => {
   await later.goOnline();
   await expect.poll(() => ana.pull("finds")).toMatchObject([{ title: "Later edit" }]);
   await earlier.goOnline();
-  for (const { page } of [earlier, later]) await expect(page.getByRole("heading", { name: "Later edit" })).toBeVisible();
+  for (const { page } of [earlier, later])
+    await expect(page.getByRole("heading", { name: "Later edit" })).toBeVisible();
 });
 
-test("bad input is named and nothing typed is lost; a page's details don't replace it", async ({ newPerson, openDevice }) => {
+test("bad input is named and nothing typed is lost; a page's details don't replace it", async ({
+  newPerson,
+  openDevice,
+}) => {
   const ana = await newPerson("Ana");
   const { id } = await ana.createGroup("New flat");
   await ana.addFind(id, { title: "The first lamp", url: `${shopUrl}/lamp` });
@@ -135,7 +156,10 @@ test("bad input is named and nothing typed is lost; a page's details don't repla
   await expect(findCard(page, "Brass lamp")).toContainText("€1,299.00");
 });
 
-test("members react and move a find, and only its author or the owner deletes it", async ({ newPerson, openDevice }) => {
+test("members react and move a find, and only its author or the owner deletes it", async ({
+  newPerson,
+  openDevice,
+}) => {
   const [ana, ben] = [await newPerson("Ana"), await newPerson("Ben")];
   const { id: groupId } = await ana.createGroup("Lisbon trip", ben);
   await ana.push("collections", { groupId, name: "Eat" });
@@ -159,11 +183,17 @@ test("members react and move a find, and only its author or the owner deletes it
   await expect(page.getByText("This find is gone")).toBeVisible();
 });
 
-test("deleting a collection leaves its finds in Unsorted, sorted as asked", async ({ newPerson, openDevice }) => {
+test("deleting a collection leaves its finds in Unsorted, sorted as asked", async ({
+  newPerson,
+  openDevice,
+}) => {
   const ana = await newPerson("Ana");
   const { id: groupId } = await ana.createGroup("New flat");
   const sofas = await ana.push("collections", { groupId, name: "Sofas" });
-  for (const [title, priceMinor] of [["Cheap", 4000], ["Dear", 9000]] as const) {
+  for (const [title, priceMinor] of [
+    ["Cheap", 4000],
+    ["Dear", 9000],
+  ] as const) {
     const find = await ana.addFind(groupId, { title, priceMinor, currency: "EUR" });
     await ana.push("findCollections", { groupId, findId: find.id, collectionId: sofas.id });
   }
@@ -174,6 +204,7 @@ test("deleting a collection leaves its finds in Unsorted, sorted as asked", asyn
   await button(page, "Unsorted, 2 finds").click();
   await button(page, "Sort: Newest").click();
   await page.getByRole("radio", { name: "Lowest price" }).click();
-  const top = async (title: string): Promise<number> => (await findCard(page, title).boundingBox())?.y ?? 0;
+  const top = async (title: string): Promise<number> =>
+    (await findCard(page, title).boundingBox())?.y ?? 0;
   await expect.poll(async () => (await top("Cheap")) < (await top("Dear"))).toBe(true);
 });

@@ -36,6 +36,8 @@ export const pullReplyShape = z.object({
   /** At most this many records are still to come. */
   remaining: z.number(),
   revokedGroupIds: z.array(z.string()),
+  /** When access ended, by group id. */
+  revokedAt: z.record(z.string(), z.number()),
   epoch: z.string(),
   serverTime: z.number(),
 });

@@ -9,7 +9,6 @@ import { readSetting, writeSetting } from "../device/settings";
 import type { DeviceStore } from "../device/store";
 import { groupIdOf, TABLE_NAMES } from "../records/tables";
 import type { Change, Group, Membership, Version } from "../records/types";
-import { roleOf } from "../rules/permissions";
 import { takeServerVersions } from "./acknowledge";
 import { noticeRestore } from "./restore";
 
@@ -20,11 +19,14 @@ export interface PulledPage {
   hasMore: boolean;
 }
 
-async function purgeRevoked(draft: Draft, group: Group): Promise<void> {
-  const hasLeft = !(await roleOf(draft.tx, draft.userId, group.id));
+async function purgeRevoked(draft: Draft, group: Group, revokedAt = Infinity): Promise<void> {
+  const memberships = await liveRecords(draft.tx, "memberships", "userId", [draft.userId]);
+  const own = memberships.find((membership) => membership.groupId === group.id);
+  // A restored server can remember a removal and have lost the joining that came after it.
+  if (own && own.joinedAt > revokedAt) return;
   const unsent = await countPending(draft.tx, [group.id]);
   await purgeGroup(draft, group.id);
-  if (hasLeft) return;
+  if (!own) return;
   const lost =
     unsent === 1 ? " 1 unsent change went with it." : ` ${unsent} unsent changes went with it.`;
   await addNotice(draft, {
@@ -87,7 +89,7 @@ export async function pullPage(store: DeviceStore, api: SyncCalls): Promise<Pull
     if (await noticeRestore(draft, page.epoch)) return { records: 0, remaining: 0, hasMore: true };
 
     for (const group of await liveRecords(draft.tx, "groups", "id", page.revokedGroupIds)) {
-      await purgeRevoked(draft, group);
+      await purgeRevoked(draft, group, page.revokedAt[group.id]);
     }
     const changedGroupIds = await takeChanges(draft, page.changes);
     if (page.cursor !== since) await writeSetting(draft.tx, "cursor", page.cursor);

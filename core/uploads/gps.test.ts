@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import { crc32 } from "node:zlib";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { eraseGps } from "./gps";
 
 const LATITUDE = Buffer.from("the latitude's 24 bytes.");

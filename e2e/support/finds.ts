@@ -26,6 +26,9 @@ export async function chooseFile(
   label: string,
   file: Parameters<Locator["setInputFiles"]>[0],
 ): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, label).click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    button(page, label).click(),
+  ]);
   await chooser.setFiles(file);
 }

@@ -7,7 +7,7 @@ import { countPending } from "@finds/core/device/outbox";
 import type { Find } from "@finds/core/records/types";
 import { memoryConnection } from "@finds/core/testing/memoryDatabase";
 import { scratchFolder } from "../cli/testing/findsProcess";
-import { titlesOn } from "../sync/testing/sharedGroup";
+import { allRecords, titlesOn } from "../sync/testing/sharedGroup";
 import { joinGroup, openTestDevice, syncAll } from "../sync/testing/testDevice";
 import type { DeviceOptions, TestDevice } from "../sync/testing/testDevice";
 import { startTestServer } from "../testing/testServer";
@@ -124,3 +124,24 @@ test("a newer removal is undone only until the owner's device syncs", async () =
   await syncAll(ana, ben);
   expect([await titlesOnNewDevice("Ben"), await titlesOn(ben)]).toEqual([[], []]);
 });
+
+test.each(["before", "after"])(
+  "a member removed %s the backup who has joined again since keeps their finds",
+  async (when) => {
+    if (when === "after") await takeBackup();
+    await removeMember(ana.store, groupId, ben.store.userId);
+    await syncAll(ana, ben);
+    expect(await allRecords(ben.store.db, "groups")).toEqual([]);
+    if (when === "before") await takeBackup();
+    await joinGroup(ana, groupId, ben);
+    await save(ben, "Back again");
+    await syncAll(ana, ben);
+
+    await restoreServer();
+    await syncAll(ana, ben);
+    expect(await titlesOn(ben)).toEqual(["Back again"]);
+    await joinGroup(ana, groupId, ben);
+    await ben.sync();
+    expect(await titlesOnNewDevice("Ben")).toEqual(["Back again"]);
+  },
+);

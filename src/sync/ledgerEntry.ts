@@ -9,6 +9,9 @@ import type { Signal } from "./signals";
 import { personalStream, StreamWriter } from "./streamWriter";
 import { syncTables } from "./tables";
 
+/** No membership can be newer than its group's deletion. */
+const FOR_GOOD = Number.MAX_SAFE_INTEGER;
+
 /** The tables and fields whose records are deleted along with a record of `table`. */
 function dependantsOf(table: TableName): [TableName, string][] {
   const children = TABLE_NAMES.flatMap((child) =>
@@ -143,7 +146,8 @@ export class LedgerEntry {
   ): Promise<void> {
     const userId = fieldOf(tombstone, "userId");
     if (table === "memberships" && typeof userId === "string") {
-      if (!(await roleOf(this.tx, userId, groupId))) await this.revoke(groupId, userId);
+      if (!(await roleOf(this.tx, userId, groupId)))
+        await this.revoke(groupId, userId, tombstone.updatedAt);
     }
     if (table === "files") await this.abandonFile(tombstone.id);
     for (const [child, field] of dependantsOf(table)) {
@@ -161,7 +165,12 @@ export class LedgerEntry {
 
   private async deleteGroup(tombstone: Tombstone): Promise<void> {
     const { id } = tombstone;
-    for (const userId of await this.memberIds(id)) await this.revoke(id, userId);
+    for (const userId of await this.memberIds(id)) await this.revoke(id, userId, FOR_GOOD);
+    await syncTables(this.tx)
+      .updateTable("revocations")
+      .set({ revokedAt: FOR_GOOD })
+      .where("groupId", "=", id)
+      .execute();
     const files = await this.tx
       .selectFrom("files")
       .select("id")
@@ -176,11 +185,16 @@ export class LedgerEntry {
     }
   }
 
-  private async revoke(groupId: string, userId: string): Promise<void> {
+  private async revoke(groupId: string, userId: string, revokedAt: number): Promise<void> {
     await syncTables(this.tx)
       .insertInto("revocations")
-      .values({ userId, groupId })
-      .onConflict((conflict) => conflict.doNothing())
+      .values({ userId, groupId, revokedAt })
+      .onConflict((conflict) =>
+        conflict
+          .columns(["userId", "groupId"])
+          .doUpdateSet({ revokedAt })
+          .where("revocations.revokedAt", "<", revokedAt),
+      )
       .execute();
     this.announce(groupId, userId);
   }

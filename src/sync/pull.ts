@@ -52,7 +52,10 @@ const entriesAfter = precompiled(
 );
 
 const revocationsOf = precompiled((db, { userId }: { userId: string }) =>
-  syncTables(db).selectFrom("revocations").select("groupId").where("userId", "=", userId),
+  syncTables(db)
+    .selectFrom("revocations")
+    .select(["groupId", "revokedAt"])
+    .where("userId", "=", userId),
 );
 
 async function streamsOf(tx: Db, userId: string): Promise<Stream[]> {
@@ -138,6 +141,7 @@ export async function pullChanges(
       hasMore: remaining > 0,
       remaining,
       revokedGroupIds: revoked.map((row) => row.groupId),
+      revokedAt: Object.fromEntries(revoked.map((row) => [row.groupId, row.revokedAt])),
       epoch,
       serverTime: ledger.now(),
     };

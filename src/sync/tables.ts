@@ -25,7 +25,7 @@ interface SyncTables {
     size: number;
     audience: string | null;
   };
-  revocations: { userId: string; groupId: string };
+  revocations: { userId: string; groupId: string; revokedAt: number };
   /** Stamps that were too far ahead, kept to know a retry of the same write. */
   loweredStamps: { recordId: string; claimedAt: number; groupId: string };
   /** Deleted files whose bytes are still to be removed from storage. */

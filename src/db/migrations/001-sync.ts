@@ -21,8 +21,9 @@ export async function createSyncTables(db: Kysely<unknown>): Promise<void> {
     indexes: [["stream", "seq"]],
   });
   await createTable(db, "revocations", {
-    columns: { userId: "text", groupId: "text" },
+    columns: { userId: "text", groupId: "text", revokedAt: "int" },
     key: ["userId", "groupId"],
+    indexes: [["groupId"]],
   });
   await createTable(db, "loweredStamps", {
     columns: { recordId: "text", claimedAt: "int", groupId: "text" },
