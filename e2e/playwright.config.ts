@@ -18,7 +18,12 @@ export default defineConfig({
     serviceWorkers: "block",
     launchOptions: {
       executablePath: programPath("chromium"),
-      args: ["--disable-background-networking", "--disable-component-update", "--disable-quic", "--use-fake-device-for-media-stream"],
+      args: [
+        "--disable-background-networking",
+        "--disable-component-update",
+        "--disable-quic",
+        "--use-fake-device-for-media-stream",
+      ],
     },
   },
 });

@@ -8,6 +8,7 @@ import { databaseFiles } from "./standIns/sqlite";
 jest.mock("expo-sqlite", () => require("./standIns/sqlite"));
 jest.mock("expo-secure-store", () => require("./standIns/secureStore"));
 jest.mock("expo-crypto", () => require("./standIns/crypto"));
+jest.mock("expo-contacts", () => require("./standIns/contacts"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

@@ -1,6 +1,6 @@
 import { parseServerAddress } from "@finds/core/links/serverAddress";
 
-export type SignInParams = Partial<Record<"next" | "server" | "token" | "#", string>>;
+type SignInParams = Partial<Record<"next" | "server" | "token" | "#", string>>;
 
 export interface SignInLink {
   /** From a mailed link. */

@@ -1,9 +1,8 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import type { NavigationAction } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
+import { useCallback, useState } from "react";
 import type { ReactNode } from "react";
-import { Platform } from "react-native";
+import { useBrowserExits } from "@/platform/browserExits";
 import { ConfirmSheet } from "./ConfirmSheet";
 
 interface DiscardGuardProps {
@@ -17,15 +16,10 @@ interface DiscardGuardProps {
 /** Asks before the screen or the browser tab is closed on text that isn't saved. */
 export function DiscardGuard({ when }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
-  const [leave, setLeave] = useState<NavigationAction>();
-  usePreventRemove(when, ({ data }) => setLeave(data.action));
-
-  useEffect(() => {
-    if (Platform.OS !== "web" || !when) return undefined;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener("beforeunload", ask);
-    return () => window.removeEventListener("beforeunload", ask);
-  }, [when]);
+  const [leave, setLeave] = useState<() => void>();
+  const ask = useCallback((goOn: () => void) => setLeave(() => goOn), []);
+  usePreventRemove(when, ({ data }) => ask(() => navigation.dispatch(data.action)));
+  useBrowserExits(when, ask);
 
   return (
     <ConfirmSheet
@@ -35,7 +29,7 @@ export function DiscardGuard({ when }: DiscardGuardProps): ReactNode {
       message="What you entered here hasn't been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => leave && navigation.dispatch(leave)}
+      onConfirm={() => leave?.()}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { DeviceDatabase } from "./deviceDatabase";
-import { WORKER_PATH } from "./workerMessages";
+import { folderOf, WORKER_PATH } from "./workerMessages";
 import type { WorkerReply, WorkerRequest } from "./workerMessages";
 
 interface SqliteWorker {
@@ -42,12 +42,13 @@ export async function openDatabase(name: string | null): Promise<DeviceDatabase>
   });
   return {
     query: (sql, parameters) => worker.ask({ type: "query", sql, parameters }),
-    // Every commit is on disk already, just as when the tab is closed.
-    close: () => worker.stop(),
+    async close() {
+      await worker.ask({ type: "close" }).finally(() => worker.stop());
+    },
     async erase() {
       if (name === null) return;
-      const eraser = startWorker();
-      await eraser.ask({ type: "erase", name }).finally(() => eraser.stop());
+      const root = await navigator.storage.getDirectory();
+      await root.removeEntry(folderOf(name), { recursive: true });
     },
   };
 }

@@ -2,6 +2,7 @@ import { statementCache } from "@finds/core/db/sqlite";
 import type { SqlValue } from "@finds/core/db/sqlite";
 import loadSqlite from "@sqlite.org/sqlite-wasm";
 import type { Database, PreparedStatement, SAHPoolUtil } from "@sqlite.org/sqlite-wasm";
+import { folderOf } from "./workerMessages";
 import type { WorkerReply, WorkerRequest } from "./workerMessages";
 
 const OPEN_ATTEMPTS = 50;
@@ -14,6 +15,7 @@ Object.assign(globalThis, {
 const sqlite = loadSqlite();
 
 let database: Database;
+let files: SAHPoolUtil | undefined;
 const statements = statementCache(
   (sql) => database.prepare(sql),
   (statement) => statement.finalize(),
@@ -24,7 +26,11 @@ async function claimFiles(name: string): Promise<SAHPoolUtil> {
   await new Promise<void>((granted) => {
     void navigator.locks.request(`files:${name}`, () => new Promise(() => granted()));
   });
-  const options = { name, preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+  const options = {
+    directory: folderOf(name),
+    preserveOnInitFailure: true,
+    forceReinitIfPreviouslyFailed: true,
+  };
   for (let attempt = 1; ; attempt++) {
     try {
       return await (await sqlite).installOpfsSAHPoolVfs(options);
@@ -36,11 +42,17 @@ async function claimFiles(name: string): Promise<SAHPoolUtil> {
 }
 
 async function open(name: string | null): Promise<void> {
-  if (name === null) database = new (await sqlite).oo1.DB(":memory:");
-  else database = new (await claimFiles(name)).OpfsSAHPoolDb("/finds.db");
+  if (name !== null) files = await claimFiles(name);
+  database = files ? new files.OpfsSAHPoolDb("/finds.db") : new (await sqlite).oo1.DB(":memory:");
   // This file system has no shared memory, so WAL needs the exclusive mode.
   database.exec(`pragma locking_mode = exclusive; pragma journal_mode = wal;
     pragma cache_size = -32000; pragma temp_store = memory; pragma secure_delete = fast`);
+}
+
+function close(): void {
+  statements.clear();
+  database.close();
+  files?.pauseVfs();
 }
 
 function rowsOf(statement: PreparedStatement, parameters: readonly SqlValue[]): unknown[] {
@@ -62,7 +74,7 @@ function rowsOf(statement: PreparedStatement, parameters: readonly SqlValue[]): 
 async function answer(request: WorkerRequest): Promise<unknown[]> {
   if (request.type === "query") return rowsOf(statements.get(request.sql), request.parameters);
   if (request.type === "open") await open(request.name);
-  else await (await claimFiles(request.name)).removeVfs();
+  else close();
   return [];
 }
 
