@@ -23,7 +23,7 @@ const allFinds = (groupId: string): { path: string } => ({
 
 async function addCollection(page: Page, opener: string, name: string): Promise<void> {
   await button(page, opener).click();
-  await field(page, "Collection name").fill(name);
+  await field(page, "Name").fill(name);
   await button(page, "Create").click();
 }
 

@@ -1,7 +1,7 @@
 // Draws the bundled map tiles from Natural Earth. Run `bun scripts/buildMapTiles.ts` after a change.
 import { crc32, deflateSync } from "node:zlib";
 import { Resvg } from "@resvg/resvg-js";
-import { geoMercator, geoPath } from "d3-geo";
+import { geoArea, geoMercator, geoPath } from "d3-geo";
 import { feature, mesh } from "topojson-client";
 
 const OUTPUT = new URL("../app/assets/map/tiles.generated.json", import.meta.url);
@@ -18,7 +18,17 @@ async function readWorld(scale: string) {
   const path = Bun.resolveSync(`world-atlas/countries-${scale}.json`, import.meta.dir);
   const atlas = (await Bun.file(path).json()) as Topology;
   const { land, countries } = atlas.objects as Record<"land" | "countries", Shapes>;
-  return { land: feature(atlas, land), borders: mesh(atlas, countries, (a, b) => a !== b) };
+  const polygons = feature(atlas, land).features.flatMap(({ geometry }) =>
+    geometry.type === "MultiPolygon" ? geometry.coordinates : [],
+  );
+  // A few islets are wound the wrong way round, which makes them the whole globe but themselves.
+  const coordinates = polygons.filter(
+    (rings) => geoArea({ type: "Polygon", coordinates: rings }) < 2 * Math.PI,
+  );
+  return {
+    land: { type: "MultiPolygon" as const, coordinates },
+    borders: mesh(atlas, countries, (a, b) => a !== b),
+  };
 }
 
 const worlds = { coarse: await readWorld("50m"), fine: await readWorld("10m") };

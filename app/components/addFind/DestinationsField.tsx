@@ -7,7 +7,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { NewCollectionSheet } from "@/components/collections/CollectionNameSheet";
+import { NewCollectionSheet } from "@/components/collections/NewCollectionSheet";
 import { CollectionRow } from "@/components/collections/CollectionRow";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";

@@ -26,7 +26,10 @@ const WEB_TYPES = [
 /** Everything about a find but its file, for adding and editing alike. */
 export function FindFields({ form, link, children }: FindFieldsProps): ReactNode {
   const { control, formState } = form;
-  const type = useWatch({ control, name: "type" });
+  const [type, ...names] = useWatch({
+    control,
+    name: ["type", "placeName", "contactName", "fileName"],
+  });
   const opened = formState.defaultValues;
   const isWebPage = type === "link" || type === "product";
   return (
@@ -36,7 +39,7 @@ export function FindFields({ form, link, children }: FindFieldsProps): ReactNode
       )}
       {(type === "place" || opened?.position) && <PlaceFields form={form} />}
       {type === "contact" && <ContactFields form={form} />}
-      <FormField control={control} name="title" label="Title" />
+      <FormField control={control} name="title" label="Title" placeholder={names.find(Boolean)} />
       {children}
       <View style={styles.row}>
         <FormField

@@ -8,7 +8,7 @@ import { countOfFinds } from "@/components/finds/SortBar";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { CollectionMenu } from "./CollectionMenu";
-import { NewCollectionSheet } from "./CollectionNameSheet";
+import { NewCollectionSheet } from "./NewCollectionSheet";
 import { CollectionRow } from "./CollectionRow";
 import { openCollection, useFindCounts } from "./useCollections";
 import type { Tree } from "./useCollections";

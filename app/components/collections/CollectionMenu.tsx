@@ -6,16 +6,18 @@ import {
   renameCollection,
   reorderCollections,
 } from "@finds/core/device/actions/collections";
+import { collectionFields } from "@finds/core/records/schemas";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { IconButton } from "@/components/ui/IconButton";
+import { NameSheet } from "@/components/ui/NameSheet";
 import { Sheet } from "@/components/ui/Sheet";
 import { showError } from "@/components/ui/Toast";
 import { useDevice } from "@/context/device";
-import { CollectionNameSheet, NewCollectionSheet } from "./CollectionNameSheet";
+import { NewCollectionSheet } from "./NewCollectionSheet";
 import { CollectionRow } from "./CollectionRow";
 import type { Tree } from "./useCollections";
 
@@ -66,11 +68,13 @@ function MenuSheet({ node, tree, onDeleted, step, onStep }: MenuSheetProps): Rea
   if (step === "move") return <MoveCollectionSheet node={node} tree={tree} onClose={close} />;
   if (step === "rename") {
     return (
-      <CollectionNameSheet
+      <NameSheet
+        open
+        rule={collectionFields.shape.name}
         title="Rename collection"
         name={name}
-        submitLabel="Rename"
-        onSubmit={(typed) => renameCollection(store, id, typed)}
+        saveLabel="Rename"
+        onSave={(typed) => renameCollection(store, id, typed)}
         onClose={close}
       />
     );

@@ -45,7 +45,7 @@ export function CollectionScreen(params: { groupId: string; collectionId: string
       actions={
         <>
           <IconButton
-            icon="search"
+            icon="search-outline"
             label={`Search in ${name}`}
             onPress={() => router.navigate({ pathname: "/search", params })}
           />

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/FloatingButton";
 import { EmptyState, ErrorState, LoadingState } from "@/components/ui/States";
 import { CollectionLinks } from "./CollectionLinks";
-import { NewCollectionSheet } from "./CollectionNameSheet";
+import { NewCollectionSheet } from "./NewCollectionSheet";
 import { useCollectionTree, useFindCounts } from "./useCollections";
 
 export function CollectionsSegment({ groupId }: { groupId: string }): ReactNode {

@@ -11,7 +11,7 @@ import { showError, showToast } from "@/components/ui/Toast";
 import { useDevice } from "@/context/device";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
 import { tick } from "@/platform/haptics";
-import { NewCollectionSheet } from "./CollectionNameSheet";
+import { NewCollectionSheet } from "./NewCollectionSheet";
 import { CollectionRow } from "./CollectionRow";
 import { useCollectionTree } from "./useCollections";
 
