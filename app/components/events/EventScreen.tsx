@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { LinkedText } from "@/components/chat/LinkedText";
 import { FindCard } from "@/components/finds/FindCard";
+import { PlaceMap } from "@/components/map/PlaceMap";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { IconButton } from "@/components/ui/IconButton";
@@ -27,7 +28,7 @@ export function EventScreen({ eventId }: { eventId: string }): ReactNode {
   const query = useEvent(eventId);
   if (!query.data) return <EventUnavailable query={query} missing="event" />;
   const { event, groupName, mayEdit } = query.data;
-  const { description } = event;
+  const { placeName, lat, lng, description } = event;
   const edit = (
     <IconButton
       icon="create-outline"
@@ -41,6 +42,12 @@ export function EventScreen({ eventId }: { eventId: string }): ReactNode {
       {description && <LinkedText selectable text={description} />}
       <AnswerPanel summary={query.data} />
       <AttachedFinds detail={query.data} />
+      {lat !== null && lng !== null && (
+        <View style={styles.section}>
+          <SectionHeader icon="location-outline" title={placeName ?? "Place"} />
+          <PlaceMap position={{ lat, lng }} />
+        </View>
+      )}
       {mayEdit && <DeleteButton eventId={eventId} />}
     </Screen>
   );
