@@ -11,6 +11,7 @@ export default defineConfig({
   reporter: "list",
   use: {
     actionTimeout: 20_000,
+    navigationTimeout: 60_000,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     screenshot: "only-on-failure",

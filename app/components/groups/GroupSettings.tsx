@@ -44,7 +44,7 @@ export function GroupSettings({ group }: { group: Group }): ReactNode {
     <Screen title="Group settings" scroll>
       <Card padding="rows">
         <ListRow
-          icon="pencil-outline"
+          icon="create-outline"
           title={group.name}
           detail="Rename"
           chevron

@@ -46,7 +46,7 @@ export function AccountCard(): ReactNode {
         ))}
       </View>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label="Change name"
         color="accentText"
         onPress={() => setRenaming(true)}

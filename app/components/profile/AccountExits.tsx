@@ -49,7 +49,7 @@ export function AccountExits(): ReactNode {
         onClose={close}
         title="Sign out?"
         message={signOutWarning(unsent)}
-        confirmLabel={unsent > 0 ? "Sign out and lose them" : "Sign out"}
+        confirmLabel={unsent > 0 ? "Sign out anyway" : "Sign out"}
         onConfirm={signOut}
       />
       <ConfirmSheet

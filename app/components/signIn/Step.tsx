@@ -15,7 +15,7 @@ export function Step(props: { title: string; message: string; children: ReactNod
   return (
     <Screen variant="bare" scroll>
       <View style={styles.step}>
-        <Image alt="" source={logo} style={styles.logo} />
+        <Image accessibilityLabel="" source={logo} style={styles.logo} />
         <View style={styles.heading}>
           <Text role="heading" variant="screenTitle">
             {props.title}

@@ -110,7 +110,7 @@ test("sign-out warns, then removes the session and the database", async () => {
   await press("Sign out");
   expect(await screen.findByText(/1 change hasn't reached the server/)).toBeVisible();
   expect(await countPending(store.db)).toBe(1);
-  await press("Sign out and lose them");
+  await press("Sign out anyway");
   await waitFor(() => expect(databaseFiles.size).toBe(0));
   expect(await readAccount()).toBeNull();
 });

@@ -19,7 +19,10 @@ function initials(name: string, count: number): string {
 }
 
 function toneOf(name: string): Tone {
-  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  const sum = Array.from(name).reduce(
+    (total, letter) => (total * 31 + letter.charCodeAt(0)) % 997,
+    0,
+  );
   return AVATAR_TONES[sum % AVATAR_TONES.length] ?? "accent";
 }
 
@@ -35,7 +38,9 @@ export function Avatar({ person, size = 36, shape }: AvatarProps): ReactNode {
   const text = initials(displayName, size < 32 ? 1 : 2);
   return (
     <Monogram size={size} shape={shape} tone={toneOf(displayName)} text={text}>
-      {avatarUrl ? <Image alt="" source={avatarUrl} style={StyleSheet.absoluteFill} /> : null}
+      {avatarUrl ? (
+        <Image accessibilityLabel="" source={avatarUrl} style={StyleSheet.absoluteFill} />
+      ) : null}
     </Monogram>
   );
 }

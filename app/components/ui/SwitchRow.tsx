@@ -1,8 +1,10 @@
+import { radius } from "@finds/core/look/tokens";
 import type { ReactNode } from "react";
-import { Platform, Switch } from "react-native";
+import { Platform, StyleSheet, Switch, View } from "react-native";
 import { useTheme } from "@/context/theme";
 import type { IconName } from "./Icon";
 import { ListRow } from "./ListRow";
+import { Touchable } from "./Touchable";
 
 interface SwitchRowProps {
   title: string;
@@ -13,26 +15,49 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps): ReactNode {
+export function SwitchRow(props: SwitchRowProps): ReactNode {
+  const { title, detail, icon } = props;
+  const Control = Platform.OS === "web" ? DrawnSwitch : SystemSwitch;
+  return <ListRow title={title} detail={detail} icon={icon} trailing={<Control {...props} />} />;
+}
+
+function SystemSwitch({ title, value, disabled, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
-  const browserLook = Platform.OS === "web" && {
-    activeThumbColor: colors.accent,
-    thumbColor: colors.outline,
-    style: { height: 26, width: 48 },
-  };
   return (
-    <ListRow
-      {...row}
-      trailing={
-        <Switch
-          aria-label={row.title}
-          value={value}
-          disabled={disabled}
-          onValueChange={onChange}
-          trackColor={{ false: colors.fieldOutline, true: colors.accentText }}
-          {...browserLook}
-        />
-      }
+    <Switch
+      aria-label={title}
+      value={value}
+      disabled={disabled}
+      onValueChange={onChange}
+      trackColor={{ false: colors.fieldOutline, true: colors.accentText }}
     />
   );
 }
+
+/** react-native-web's own switch is too small for a thumb. */
+function DrawnSwitch({ title, value, disabled, onChange }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.target}
+    >
+      <View
+        style={[styles.track, { backgroundColor: colors[value ? "accentText" : "fieldOutline"] }]}
+      >
+        <View style={[styles.thumb, value && styles.on, { backgroundColor: colors.surface }]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: "center" },
+  track: { width: 50, padding: 3, borderRadius: radius.pill },
+  thumb: { width: 24, height: 24, borderRadius: radius.pill },
+  on: { alignSelf: "flex-end" },
+});
