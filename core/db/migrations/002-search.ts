@@ -43,5 +43,7 @@ export async function createSearchIndex(db: Kysely<unknown>): Promise<void> {
     create virtual table searchText using fts5(
       terms, content='', contentless_delete=1, tokenize='ascii', prefix='6 7 8')
   `.execute(db);
+  // A write merges a fixed number of pages, so smaller pages make its longest pause shorter.
+  await sql`insert into searchText(searchText, rank) values ('pgsz', 2000)`.execute(db);
   await sql`insert into searchText(searchText, rank) values ('usermerge', 2)`.execute(db);
 }
