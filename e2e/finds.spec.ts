@@ -10,7 +10,7 @@ const LAMP_PAGE = `<title>Brass lamp</title><script type="application/ld+json">$
   name: "Brass lamp",
   brand: { name: "Acme" },
   offers: { price: "40.00", priceCurrency: "EUR" },
-})}</script>`;
+})}</script><p>In stock</p>`;
 const shop = createServer((_request, response) =>
   response.setHeader("content-type", "text/html").end(LAMP_PAGE),
 );
@@ -154,6 +154,10 @@ test("bad input is named and nothing typed is lost; a page's details don't repla
   await expect(page.getByText("Already saved in New flat")).toBeVisible();
   await save(page);
   await expect(findCard(page, "Brass lamp")).toContainText("€1,299.00");
+
+  await findCard(page, "Brass lamp").click();
+  await button(page, "Preview").click();
+  await expect(page.frameLocator("iframe").getByText("In stock")).toBeVisible();
 });
 
 test("members react and move a find, and only its author or the owner deletes it", async ({
