@@ -77,9 +77,20 @@ export function readPage(page: Page, linkUrl = page.url): LinkMetadata {
   const siteNames = [site, domain, domain?.split(".")[0] ?? null];
   // Some sites put their own name in every page's card.
   const ownCardTitle = cardTitle === site ? null : cardTitle;
-  const title = [amazon?.name, ownCardTitle, tabTitle, products[0]?.name, cardTitle, heading].find(
-    Boolean,
+  // A review describes a product too, but neither sells it nor has its name as the heading.
+  const subject = products.find(
+    ({ name, prices }) => name && (prices.length > 0 || name === heading),
   );
+  const titles = [
+    amazon?.name,
+    ownCardTitle,
+    subject?.name,
+    tabTitle,
+    products[0]?.name,
+    cardTitle,
+    heading,
+  ];
+  const title = titles.find(Boolean);
   return {
     title: fitted(withoutSiteName(title ?? "", siteNames), LIMITS.title) ?? unread.title,
     imageUrl: images.map((image) => absoluteUrl(image, base)).find(Boolean) ?? null,

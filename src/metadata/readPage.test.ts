@@ -35,6 +35,12 @@ describe("titles and images", () => {
     expect(read("<svg><title>Logo</title></svg>").title).toBe("https://shop.example/lamp");
   });
 
+  test("the name of a product on sale beats the tab's title, but not on a review", () => {
+    const name = "Brass lamp";
+    expect(read(`<title>Shop</title>${product({ name, offers: offer(5) })}`).title).toBe(name);
+    expect(read(`<title>Our verdict</title>${product({ name })}`).title).toBe("Our verdict");
+  });
+
   test("an image that is no web address gives way to the next", () => {
     const html =
       tag("og:image", "javascript:alert(1)") + tag("twitter:image", "//cdn.example/a.jpg");
