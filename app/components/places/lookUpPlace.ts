@@ -33,7 +33,7 @@ export async function placeCalled(
   const exact = (towns: Town[]): Town | undefined => towns.find((town) => town.exact);
   return (
     (await townsOnDevice(name).then(exact, () => undefined)) ??
-    (await savedPlaces(store)).find(({ keys }) => keys.includes(key)) ??
+    (await savedPlaces(store)).find((place) => place.key === key) ??
     (await townsOnServer(api, name).then(exact, () => undefined)) ??
     null
   );

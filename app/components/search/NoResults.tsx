@@ -1,6 +1,6 @@
 import { space } from "@finds/core/look/tokens";
 import type { SearchState } from "@finds/core/search/language/filters";
-import { countLabel, searchLabel } from "@finds/core/search/language/labels";
+import { countLabel, findsLabel, searchLabel } from "@finds/core/search/language/labels";
 import { offersIn, takeOffers } from "@finds/core/search/language/phrases";
 import type { ReadingContext } from "@finds/core/search/language/qualifiers";
 import { toSearchQuery } from "@finds/core/search/language/toQuery";
@@ -46,31 +46,33 @@ export function NoResults({ state, waysOut, context, onPick }: NoResultsProps): 
     );
   }
 
-  const ways = [
-    ...(meant && meantTotal !== undefined
-      ? [{ label: searchLabel(meant, vocabulary), state: meant, total: meantTotal, isMeant: true }]
-      : []),
-    ...waysOut.map((way) => ({
-      ...followWayOut(state, way, vocabulary),
-      total: way.total,
-      isMeant: false,
-    })),
-  ];
   return (
     <View style={styles.ways}>
       <Text role="heading" aria-level={2} variant="heading">
-        {meant ? "Did you mean filters?" : "Nothing matches all of that"}
+        {meant ? "Did you mean these as filters?" : "Nothing matches that"}
       </Text>
       <Card padding="rows">
-        {ways.map((way) => (
+        {meant && (
           <ListRow
-            key={way.label}
-            icon={way.isMeant ? "funnel-outline" : "expand-outline"}
-            title={`${way.label}: ${countLabel(way.total)}`}
+            icon="funnel-outline"
+            title={searchLabel(meant, vocabulary)}
+            detail={meantTotal === undefined ? "Counting…" : findsLabel(meantTotal)}
             chevron
-            onPress={() => onPick(way.state)}
+            onPress={() => onPick(meant)}
           />
-        ))}
+        )}
+        {waysOut.map((way, index) => {
+          const { label, state: looser } = followWayOut(state, way, vocabulary);
+          return (
+            <ListRow
+              key={index}
+              icon="expand-outline"
+              title={`${label}: ${countLabel(way.total)}`}
+              chevron
+              onPress={() => onPick(looser)}
+            />
+          );
+        })}
       </Card>
     </View>
   );

@@ -35,7 +35,7 @@ export function ResultsHeader({ state, result, onSort }: ResultsHeaderProps): Re
           </Touchable>
         )}
       </View>
-      {correctedText !== null && (
+      {correctedText !== null && total > 0 && (
         <Text style={styles.note}>
           No match for “{state.text}”. Showing <Text variant="strong">{correctedText}</Text>
         </Text>

@@ -5,8 +5,8 @@ import type { DeviceStore } from "../store";
 export interface SavedPlace extends Position {
   name: string;
   groupName: string;
-  /** The place's name and its find's title, folded for matching. */
-  keys: string[];
+  /** The name, folded for matching. */
+  key: string;
 }
 
 /** The place finds, named places and event venues of the person's groups, newest first. */
@@ -26,27 +26,27 @@ export async function savedPlaces({ db }: DeviceStore): Promise<SavedPlace[]> {
     .where("lat", "is not", null)
     .execute();
 
-  // A find's place name is often just its town, so its title says better which place it is.
+  // A find is known by its title, "Casa Azul", and by its place name, "Alfama".
   const named = [
-    ...finds.map((find) => ({ ...find, name: find.title })),
+    ...finds.flatMap((find) => [find.title, find.placeName].map((name) => ({ ...find, name }))),
     ...events.map((event) => ({ ...event, name: event.placeName ?? event.title })),
   ];
   const places = new Map<string, SavedPlace>();
-  for (const { name, title, placeName, lat, lng, groupName } of named) {
-    const spot = `${name} ${lat} ${lng}`;
-    if (lat === null || lng === null || places.has(spot)) continue;
-    const keys = [title, placeName ?? ""].map(placeKey);
-    places.set(spot, { name, lat, lng, groupName, keys });
+  for (const { name, lat, lng, groupName } of named) {
+    if (name === null || lat === null || lng === null) continue;
+    const key = placeKey(name);
+    const spot = `${groupName}\n${key}`;
+    if (!places.has(spot)) places.set(spot, { name, lat, lng, groupName, key });
   }
   return [...places.values()];
 }
 
-/** Whole names first, then names with a word that the text starts. */
+/** Whole names first, then names that the text starts, then those with a word that it starts. */
 export function matchSavedPlaces(places: readonly SavedPlace[], typed: string): SavedPlace[] {
   const wanted = placeKey(typed);
-  const matching = places.filter(({ keys }) =>
-    keys.some((key) => ` ${key}`.includes(` ${wanted}`)),
-  );
-  const isWhole = ({ keys }: SavedPlace): number => Number(keys.includes(wanted));
-  return matching.sort((a, b) => isWhole(b) - isWhole(a));
+  const fit = ({ key }: SavedPlace): number =>
+    Number(key === wanted) + Number(key.startsWith(wanted));
+  return places
+    .filter(({ key }) => ` ${key}`.includes(` ${wanted}`))
+    .sort((a, b) => fit(b) - fit(a));
 }
