@@ -1,0 +1,36 @@
+import type { Locator, Page } from "@playwright/test";
+import { expect } from "../support/test";
+
+export const searchBox = (page: Page): Locator =>
+  page.getByRole("searchbox", { name: "Search finds" });
+export const button = (scope: Page | Locator, name: string | RegExp): Locator =>
+  scope.getByRole("button", { name, exact: true });
+export const cards = (page: Page): Locator =>
+  page.getByTestId("find-card").filter({ visible: true });
+
+export async function openFilter(page: Page, chip: string): Promise<Locator> {
+  await button(page, chip).click();
+  return page.getByRole("dialog", { name: chip });
+}
+
+export function showFinds(sheet: Locator, count?: number): Promise<void> {
+  return button(sheet, new RegExp(`^Show ${count ?? "\\d+"} finds?$`)).click();
+}
+
+export async function expectCount(page: Page, count: number): Promise<void> {
+  const label = new RegExp(`^${count} finds?$`);
+  await expect(page.getByRole("status").filter({ hasText: label })).toBeVisible();
+}
+
+/** From the top down: the list reuses its rows, so their order in the page says nothing. */
+export async function expectFinds(page: Page, titles: string[]): Promise<void> {
+  await expectCount(page, titles.length);
+  const shown = async (): Promise<(string | undefined)[]> => {
+    const rows = await cards(page).evaluateAll((all) =>
+      all.map((card) => ({ top: card.getBoundingClientRect().top, text: card.textContent })),
+    );
+    rows.sort((a, b) => a.top - b.top);
+    return rows.map(({ text }) => titles.find((title) => text?.includes(title)));
+  };
+  await expect.poll(shown).toEqual(titles);
+}
