@@ -30,11 +30,11 @@ test("typing makes chips and searches the phone's own database", async () => {
 });
 
 test("the sheets count real values, and an empty result offers a way out", async () => {
-  await press("Price");
-  await press(/^Under €\d+ · 1$/);
-  await press("Show 1 find");
   await press("Reactions");
   await press("More 👍");
+  await press("Show 1 find");
+  await press("Price");
+  await fireEvent.changeText(await screen.findByLabelText("Highest (EUR)"), "50");
   await press("Show 0 finds");
   await press("Without price: 1");
   expect(await screen.findByText("Green sofa")).toBeVisible();
