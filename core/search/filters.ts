@@ -39,10 +39,12 @@ async function keepBetween(
   [low, high]: [number, number],
 ): Promise<void> {
   finds.keep(await scope.withValue(column));
-  (await scope.blocksOf(column)).forEach(({ values, min, max }, block) => {
+  (await scope.blocksOf(column)).forEach((numbers, block) => {
+    const { min, max } = numbers;
     if (!finds.hasAny(block, 1)) return;
     if (max < low || min > high) finds.clearBlock(block);
     else if (min < low || max > high) {
+      const { values } = numbers;
       finds.filterBlock(block, (row) => {
         const value = values[row] as number;
         return value >= low && value <= high;

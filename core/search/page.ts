@@ -1,5 +1,6 @@
 import { FIND_COLUMNS } from "./columns/definitions";
-import type { NumberBlock, TextBlock } from "./columns/kinds";
+import type { TextBlock } from "./columns/kinds";
+import type { NumberBlock } from "./columns/numbers";
 import type { SortKey } from "./cursor";
 import type { Scope } from "./scope";
 import type { Tier } from "./sorts";

@@ -1,5 +1,5 @@
 import { FIND_COLUMNS } from "./columns/definitions";
-import type { NumberBlock } from "./columns/kinds";
+import type { NumberBlock } from "./columns/numbers";
 import { distanceKm } from "./distance";
 import type { Circle, SearchQuery } from "./query";
 import type { Scope } from "./scope";

@@ -1,7 +1,7 @@
 import { FIND_COLUMNS, REACTION_COLUMNS } from "./columns/definitions";
 import type { NumberColumn } from "./columns/definitions";
 import type { FindSet } from "./columns/findSet";
-import type { NumberBlock } from "./columns/kinds";
+import type { NumberBlock } from "./columns/numbers";
 import { shownDistances } from "./places";
 import type { Distances } from "./places";
 import type { SearchQuery, Sort } from "./query";

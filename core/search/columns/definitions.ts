@@ -3,8 +3,9 @@ import { canonicalEmoji } from "../../records/emoji";
 import type { Find, FindCollection, ReactionCount, Reaction } from "../../records/types";
 import { byCodePoint, labelKey } from "../text/fold";
 import { labels, numbers, texts } from "./kinds";
-import type { ColumnKind, NumberBlock } from "./kinds";
+import type { ColumnKind } from "./kinds";
 import type { LabelIndex } from "./labels";
+import type { NumberBlock } from "./numbers";
 
 /** One attribute of every find in a group, worked out from `Source`. */
 export interface Column<Source = never, Whole = unknown> {

@@ -20,6 +20,14 @@ export class FindSet {
     return new FindSet(new Int32Array(blocks * BLOCK_WORDS));
   }
 
+  static fromBits(bits: readonly number[]): FindSet {
+    return new FindSet(new Int32Array(bits));
+  }
+
+  toBits(): number[] {
+    return Array.from(this.words);
+  }
+
   copy(): FindSet {
     return new FindSet(this.words.slice());
   }

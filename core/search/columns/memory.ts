@@ -46,7 +46,8 @@ function refreshed(
   }
   const blocks = [...(before?.blocks ?? [])];
   for (const { block, json } of written) blocks[block] = kind.read(json);
-  for (let block = 0; block < blockCount(group); block++) blocks[block] ??= kind.read(null);
+  for (let block = 0; block < blockCount(group); block++)
+    blocks[block] ??= kind.read(kind.emptyJson);
   return { version, blocks, value: kind.join(blocks) };
 }
 

@@ -38,7 +38,8 @@ export class ColumnWriter {
         .where("block", "=", block)
         .execute();
       for (const { column, values } of ofBlock) {
-        const before = stored.find(({ name }) => name === column.name)?.json ?? null;
+        const before =
+          stored.find(({ name }) => name === column.name)?.json ?? column.kind.emptyJson;
         const json = column.kind.write(before, values);
         rows.push({ groupNumber, name: column.name, block, version, json });
       }

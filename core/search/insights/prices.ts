@@ -39,8 +39,8 @@ export async function priceDistribution(scope: Scope, query: SearchQuery): Promi
   const finds = await matchingFinds(scope, { ...query, price: { currency: query.price.currency } });
   const prices = new Float64Array(finds.count());
   let filled = 0;
-  (await scope.blocksOf(FIND_COLUMNS.price)).forEach(({ values }, block) => {
-    for (const row of finds.rowsOf(block)) prices[filled++] = values[row] as number;
+  (await scope.blocksOf(FIND_COLUMNS.price)).forEach((numbers, block) => {
+    for (const row of finds.rowsOf(block)) prices[filled++] = numbers.values[row] as number;
   });
   return filled > 0 ? bucketsOf(prices.sort()) : [];
 }
