@@ -31,4 +31,5 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000 };
+// On a cold cache, the first test of a run waits for Babel to transform the whole app.
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 360_000 };

@@ -22,7 +22,8 @@ jest.mock("@gorhom/bottom-sheet", () => {
   // The library's own stand-in draws no footer.
   class BottomSheetModal extends library.BottomSheetModal {
     render(): unknown {
-      return createElement(Fragment, null, super.render(), this.props.footerComponent?.({}));
+      const { footerComponent: Footer } = this.props;
+      return createElement(Fragment, null, super.render(), Footer && createElement(Footer));
     }
   }
   return {

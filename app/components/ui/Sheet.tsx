@@ -1,3 +1,4 @@
+import { createListeners } from "@finds/core/listeners";
 import { radius, space } from "@finds/core/look/tokens";
 import {
   BottomSheetBackdrop,
@@ -5,8 +6,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import type { BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef } from "react";
+import type { BottomSheetBackdropProps, BottomSheetFooterProps } from "@gorhom/bottom-sheet";
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from "react";
 import type { ReactNode } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,6 +30,27 @@ export function Sheet(props: SheetProps): ReactNode {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+interface FooterSlot {
+  fill(content: ReactNode): void;
+  Footer: (position: BottomSheetFooterProps) => ReactNode;
+}
+
+/** The library takes a component, and a new one on each render would drop presses and focus. */
+function createFooterSlot(): FooterSlot {
+  const changed = createListeners();
+  let current: ReactNode;
+  return {
+    fill(content) {
+      current = content;
+      changed.emit();
+    },
+    Footer: function Footer(position) {
+      const content = useSyncExternalStore(changed.subscribe, () => current);
+      return <BottomSheetFooter {...position}>{content}</BottomSheetFooter>;
+    },
+  };
 }
 
 /** Unmounting slides it away: the library keeps its content until the animation ends. */
@@ -42,6 +71,12 @@ function OpenSheet({ onClose, title, footer, tall, children }: SheetProps): Reac
   }, []);
 
   const aboveHomeBar = { paddingBottom: insets.bottom + space.lg };
+  const [slot] = useState(createFooterSlot);
+  useLayoutEffect(() => {
+    const look = [sheetStyles.footer, aboveHomeBar, { backgroundColor: colors.surface }];
+    slot.fill(<View style={look}>{footer}</View>);
+  });
+
   return (
     <BottomSheetModal
       ref={modal}
@@ -58,19 +93,7 @@ function OpenSheet({ onClose, title, footer, tall, children }: SheetProps): Reac
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radius.sheet }}
       handleStyle={{ paddingBottom: 0 }}
       handleIndicatorStyle={{ backgroundColor: colors.fieldOutline }}
-      footerComponent={
-        footer
-          ? (position) => (
-              <BottomSheetFooter {...position}>
-                <View
-                  style={[sheetStyles.footer, aboveHomeBar, { backgroundColor: colors.surface }]}
-                >
-                  {footer}
-                </View>
-              </BottomSheetFooter>
-            )
-          : undefined
-      }
+      footerComponent={footer ? slot.Footer : undefined}
     >
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
