@@ -161,9 +161,11 @@ test("Back restores the search and its scroll position, and a reload the search"
   await expect(far).toBeInViewport();
   await expect(searchBox(page)).toHaveValue("lamp");
 
+  await searchBox(page).fill("lamp -50%25");
+  await expect(page).toHaveURL(/2525/);
   await page.reload();
   await expect(button(page, "Sort: Oldest")).toBeVisible();
-  await expect(searchBox(page)).toHaveValue("lamp");
+  await expect(searchBox(page)).toHaveValue("lamp -50%25");
 });
 
 test("a find that only the server has is listed, and opening it pulls it", async ({

@@ -7,7 +7,7 @@ import type { ReadingContext } from "@finds/core/search/language/qualifiers";
 import type { Hit } from "@finds/core/search/result";
 import { FlashList } from "@shopify/flash-list";
 import type { FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useRef } from "react";
+import { memo, useCallback, useEffect, useRef, useState } from "react";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { FindCard } from "@/components/finds/FindCard";
@@ -27,7 +27,8 @@ interface ResultsProps {
 }
 
 const Gap = (): ReactNode => <View style={styles.gap} />;
-const keyOf = (hit: Hit): string => hit.find.id;
+/** By place, so that a new answer refills the rows on screen rather than making new ones. */
+const keyOf = (_hit: Hit, place: number): string => String(place);
 const NOT_ANCHORED = { disabled: true };
 
 /** It depends on the answer and not on the box, so a keystroke draws the list only once. */
@@ -36,28 +37,37 @@ export const Results = memo(function Results(props: ResultsProps) {
   const { state, result, error } = answer;
   const { vocabulary } = context;
   const list = useRef<FlashListRef<Hit>>(null);
-  const isScrolled = useRef(false);
+  const hasMoved = useRef(false);
+  const [scrolledIn, setScrolledIn] = useState<SearchState>();
+  const isScrolled = scrolledIn !== undefined && scrolledIn === state;
+  const queryText = result?.correctedText ?? state?.text;
 
   useEffect(() => {
-    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (hasMoved.current) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [state]);
+
+  const renderHit = useCallback(
+    ({ item }: { item: Hit }) => (
+      <FindCard
+        hit={item}
+        queryText={queryText}
+        onPress={({ id }) => state && onOpenFind(id, state)}
+      />
+    ),
+    [queryText, state, onOpenFind],
+  );
 
   if (!state) return <LoadingState />;
   const isBlank = state.text === "" && state.filters.length === 0;
-  const queryText = result?.correctedText ?? state.text;
 
   return (
     <FlashList
       ref={list}
       data={result?.hits}
       keyExtractor={keyOf}
-      renderItem={({ item }) => (
-        <FindCard
-          hit={item}
-          queryText={queryText}
-          onPress={() => onOpenFind(item.find.id, state)}
-        />
-      )}
+      renderItem={renderHit}
+      // Rows out of sight would double the work of a keystroke, so they wait for a scroll.
+      drawDistance={isScrolled ? 500 : 1}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <>
@@ -88,7 +98,10 @@ export const Results = memo(function Results(props: ResultsProps) {
       ListFooterComponent={error && <ErrorState error={error} onRetry={answer.retry} />}
       onEndReached={answer.loadMore}
       onEndReachedThreshold={1}
-      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      onScroll={({ nativeEvent }) => {
+        hasMoved.current = nativeEvent.contentOffset.y > 0;
+        if (hasMoved.current) setScrolledIn(state);
+      }}
       maintainVisibleContentPosition={NOT_ANCHORED}
       keyboardShouldPersistTaps="handled"
       // In a browser any scroll would take the focus from the box, also the jump to the top.

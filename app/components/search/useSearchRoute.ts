@@ -4,18 +4,19 @@ import type { SearchState } from "@finds/core/search/language/filters";
 import { parseSearch } from "@finds/core/search/language/parse";
 import { printSearch } from "@finds/core/search/language/print";
 import { NO_VOCABULARY } from "@finds/core/search/language/vocabulary";
-import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent, useMemo, useRef } from "react";
 import { useDevice } from "@/context/device";
+import { useExactParams } from "@/hooks/useExactParams";
 
 /** `q` is a printed search. The other two open Search scoped, and are then folded into `q`. */
 type SearchParams = Partial<Record<"q" | "groupId" | "collectionId", string>>;
 
-/** Safari refuses more than 100 changes of address in 30 seconds. */
-const WRITE_PAUSE_MS = 350;
+/** A change of route draws every navigator again, which must not land between two keys. */
+const WRITE_PAUSE_MS = 800;
 
 export function useRouteSearch(): SearchState {
-  const { q = "", groupId, collectionId } = useLocalSearchParams<SearchParams>();
+  const { q = "", groupId, collectionId } = useExactParams();
   const { store } = useDevice();
   return useMemo(() => {
     const context = { vocabulary: NO_VOCABULARY, today: dayOf(store.now()) };

@@ -137,6 +137,9 @@ export class Handover {
       if (signal.aborted) return;
       round.confirmed = true;
       this.cancelAlone?.();
+      // Usually the two agree, and keeping the same rows spares the screen from drawing them again.
+      const shown = this.answer.result?.hits;
+      if (shown && JSON.stringify(shown) === JSON.stringify(result.hits)) result.hits = shown;
       this.show(round, { query: round.query, result, from: "server", alone: false, error: null });
     } catch {
       // The device's answer stands, and `alone` will say so.
