@@ -64,7 +64,7 @@ test("people picked from contacts get the invite through the phone's composers",
     { label: "home", number: "21 000 0000" },
     { label: "mobile", number: "912 345 678" },
   ];
-  jest.mocked(Contact.getAllDetails).mockResolvedValue([
+  jest.mocked(Contact).getAllDetails.mockResolvedValue([
     { id: "1", fullName: "João", phones, emails: [] },
     { id: "2", fullName: "Mia", phones: [], emails: [{ address: "mia@example.org" }] },
     { id: "3", fullName: "No way to reach", phones: [], emails: [] },

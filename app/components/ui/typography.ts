@@ -15,8 +15,9 @@ export const FONTS = {
   ...Ionicons.font,
 };
 
-/** Figtree has only Latin letters, and a browser's own fallback has serifs. */
-const OTHER_SCRIPTS = Platform.OS === "web" ? ", system-ui, sans-serif" : "";
+/** Figtree has only Latin letters. Left to choose, a browser adds serifs and outline emoji. */
+const BROWSER_FALLBACKS = ', "Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji", sans-serif';
+const OTHER_SCRIPTS = Platform.OS === "web" ? BROWSER_FALLBACKS : "";
 
 /** Each weight is its own family: Android can't pick a weight from fonts loaded at run time. */
 export function typeStyle(variant: TextVariant): TextStyle {

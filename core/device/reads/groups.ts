@@ -55,24 +55,26 @@ export function listMembers(store: DeviceStore, groupId: string): Promise<Member
 }
 
 function chatOfEachGroup(store: DeviceStore) {
-  return ownGroups(store).select(({ selectFrom, fn, val }) => {
-    const chat = selectFrom("messages")
+  return ownGroups(store).select((eb) => {
+    const chat = eb
+      .selectFrom("messages")
       .whereRef("messages.groupId", "=", "groups.id")
       .where("messages.findId", "is", null);
-    const readUpTo = selectFrom("readMarkers")
+    const readUpTo = eb
+      .selectFrom("readMarkers")
       .select((marker) => marker.fn.max("readMarkers.seq").as("seq"))
       .whereRef("readMarkers.groupId", "=", "groups.id")
       .where("readMarkers.userId", "=", store.userId);
     const unread = chat
       .select("messages.id")
-      .where("messages.seq", ">", fn.coalesce(readUpTo, val(0)))
+      .where("messages.seq", ">", eb.fn.coalesce(readUpTo, eb.val(0)))
       .where("messages.authorId", "!=", store.userId)
       .limit(MOST_UNREAD);
     const last = chat.select("messages.id").limit(1);
     const lastUnsent = last.where("messages.seq", "is", null).orderBy("messages.sentAt", "desc");
     return [
-      selectFrom(unread.as("unread")).select(fn.countAll<number>().as("count")).as("unread"),
-      fn.coalesce(lastUnsent, last.orderBy("messages.seq", "desc")).as("lastMessageId"),
+      eb.selectFrom(unread.as("unread")).select(eb.fn.countAll<number>().as("count")).as("unread"),
+      eb.fn.coalesce(lastUnsent, last.orderBy("messages.seq", "desc")).as("lastMessageId"),
     ];
   });
 }
@@ -86,8 +88,9 @@ export async function countUnread(store: DeviceStore, groupId: string): Promise<
 export async function summariseGroups(store: DeviceStore): Promise<GroupSummary[]> {
   const rows = await chatOfEachGroup(store)
     .selectAll("groups")
-    .select(({ selectFrom }) =>
-      selectFrom("finds")
+    .select((eb) =>
+      eb
+        .selectFrom("finds")
         .select("finds.id")
         .whereRef("finds.groupId", "=", "groups.id")
         .orderBy("finds.foundAt", "desc")
