@@ -5,8 +5,8 @@ import { ownFields } from "./text/fields";
 export interface FindChange {
   /** Its own row before and after the batch, if that was written. */
   row?: { before: Find | null; after: Find | null };
-  /** What each changed comment or file name was before. Blank for a new one. */
-  attachments?: string[];
+  /** Each changed comment or file name. Blank where there was or is none. */
+  attachments?: { was: string; is: string }[];
   reactions?: true;
   filings?: true;
 }
@@ -47,7 +47,11 @@ export function changedFinds(rows: readonly RowChange[]): Map<string, GroupChang
       const [was, is] = attachedText(row);
       const moved = before?.findId !== after?.findId || before?.groupId !== after?.groupId;
       for (const record of was !== is || moved ? [before, after] : []) {
-        if (record?.findId) (of(record.groupId, record.findId).attachments ??= []).push(was ?? "");
+        if (!record?.findId) continue;
+        (of(record.groupId, record.findId).attachments ??= []).push({
+          was: was ?? "",
+          is: is ?? "",
+        });
       }
     }
   }
@@ -67,5 +71,5 @@ export function changesText({ row, attachments }: FindChange): boolean {
 export function formerTexts({ row, attachments = [] }: FindChange): string[] {
   const kept = row?.before && row.after ? textsOf(row.after) : [];
   const own = row?.before ? textsOf(row.before).filter((text) => !kept.includes(text)) : [];
-  return own.concat(attachments);
+  return own.concat(attachments.map(({ was }) => was));
 }

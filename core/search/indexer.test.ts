@@ -4,10 +4,12 @@ import { RecordWriter } from "../db/recordWriter";
 import type { SharedTables } from "../db/schema";
 import { openSqlite } from "../db/sqlite";
 import { migrate, sharedMigrations } from "../db/migrate";
+import { LIMITS } from "../records/limits";
 import { memoryConnection } from "../testing/memoryDatabase";
 import { FIND_COLUMNS } from "./columns/definitions";
 import { ColumnMemory } from "./columns/memory";
 import { tidySearchIndex } from "./indexer";
+import { SEARCH_LIMITS } from "./query";
 import { search } from "./search";
 import { indexTables } from "./tables";
 import { Shelf } from "./testing/shelf";
@@ -97,6 +99,21 @@ test("deleted text leaves the word list and the columns, and a purged group leav
   await shelf.transact((writer) => writer.forgetGroup(shelf.groupId));
   const tables = ["searchGroups", "searchSlots", "searchColumns", "searchWords", "searchText"];
   expect(await rowsOf(shelf, ...tables)).toEqual([]);
+});
+
+test("past the limit, a find's oldest comments stop being searched until there is room", async () => {
+  const shelf = await Shelf.open();
+  const { id: findId } = await shelf.put("finds", { title: "Sofa" });
+  await shelf.put("messages", { findId, text: "Velvet" });
+  const filler = { findId, text: "x".repeat(LIMITS.message), sentAt: 2 };
+  const comments = [];
+  while (comments.length < SEARCH_LIMITS.attachedText / LIMITS.message) {
+    expect(await shelf.titles("velvet")).toEqual(["Sofa"]);
+    comments.push(await shelf.put("messages", filler));
+  }
+  expect(await shelf.search({ text: "velvex" })).toMatchObject({ total: 0, correctedText: null });
+  for (const comment of comments.slice(-1)) await shelf.remove("messages", comment);
+  expect(await shelf.titles("velvex")).toEqual(["Sofa"]);
 });
 
 test("upkeep merges the text index and then says that it is done", async () => {

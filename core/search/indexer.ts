@@ -10,7 +10,8 @@ import { ColumnWriter } from "./columns/writer";
 import { advanceGroup, releaseSlots, storedSlots, takeSlots } from "./slots";
 import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
-import { attachedFields, ownFields } from "./text/fields";
+import { attachedFields, ownFields, withinLimit } from "./text/fields";
+import type { Field } from "./text/fields";
 import { textIndex } from "./text/fts5";
 import { wordsOf } from "./text/words";
 
@@ -71,33 +72,30 @@ async function updateColumns(tx: Db, group: IndexedGroup, changes: SlotChange[])
   await columns.save(tx, group);
 }
 
+/** Attached text that stays stored but stops being searched: pushed past the limit, or orphaned. */
+function droppedFields(change: FindChange, attached: Field[] | undefined): Field[] {
+  if (isNew(change)) return [];
+  const added = (change.attachments ?? []).reduce((length, { is }) => length + is.length, 0);
+  return withinLimit(attached, added).slice(isGone(change) ? 0 : withinLimit(attached).length);
+}
+
 async function updateText(tx: Db, group: IndexedGroup, changes: SlotChange[]): Promise<void> {
   const outdated = changes.filter((change) => !isNew(change)).map(({ slot }) => slot);
   if (outdated.length > 0) await textIndex.remove(tx, group.number, outdated);
 
   const live = changes.filter((change) => !isGone(change));
-  if (live.length === 0) return;
   const unwritten = await liveRecords(tx, "finds", "id", idsOf(live.filter(({ row }) => !row)));
   const stored = new Map(unwritten.map((find) => [find.id, find]));
-  const attached = await attachedFields(tx, idsOf(live));
+  const attached = await attachedFields(tx, idsOf(changes));
   const entries = live.map(({ findId, slot, row }) => {
     const find = (row?.after ?? stored.get(findId)) as Find;
-    const fields = [...ownFields(find), ...(attached.get(findId) ?? [])];
+    const fields = [...ownFields(find), ...withinLimit(attached.get(findId))];
     return { slot, title: words(find.title), fields: fields.map(({ text }) => words(text)) };
   });
-  await textIndex.add(tx, group.number, entries);
-}
+  if (entries.length > 0) await textIndex.add(tx, group.number, entries);
 
-/** A deleted find takes its comments' words along, even where their rows are deleted later. */
-async function forgetLostWords(
-  tx: Db,
-  group: IndexedGroup,
-  finds: Map<string, FindChange>,
-  gone: SlotChange[],
-): Promise<void> {
-  const orphans = [...(await attachedFields(tx, idsOf(gone))).values()].flat();
-  const texts = [...finds.values()].flatMap(formerTexts).concat(orphans.map(({ text }) => text));
-  const lost = texts.flatMap(words);
+  const dropped = changes.flatMap((change) => droppedFields(change, attached.get(change.findId)));
+  const lost = [...changes.flatMap(formerTexts), ...dropped.map(({ text }) => text)].flatMap(words);
   if (lost.length > 0) await textIndex.forgetUnused(tx, group.number, lost);
 }
 
@@ -110,7 +108,6 @@ async function updateGroup(tx: Db, groupId: string, finds: Map<string, FindChang
   const changes = slots.map(([findId, slot]) => ({ ...finds.get(findId), findId, slot }));
   await updateColumns(tx, group, changes);
   await updateText(tx, group, changes.filter(changesText));
-  await forgetLostWords(tx, group, finds, changes.filter(isGone));
   await releaseSlots(tx, group, idsOf(changes.filter(isGone)));
 }
 

@@ -11,6 +11,8 @@ export const SEARCH_LIMITS = {
   radiusKm: 20_100,
   pageSize: 100,
   facetValues: 100,
+  /** Characters of a find's file names and newest comments. Each comment indexes them again. */
+  attachedText: 50_000,
 } as const;
 
 /** The `collectionIds` value for finds that are in no collection. */

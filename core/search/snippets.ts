@@ -2,7 +2,7 @@ import type { Db } from "../db/schema";
 import type { Find } from "../records/types";
 import { occurrencesIn, spansOf } from "./highlight";
 import type { Snippet } from "./result";
-import { attachedFields, ownFields } from "./text/fields";
+import { attachedFields, ownFields, withinLimit } from "./text/fields";
 import type { Field } from "./text/fields";
 import type { Term } from "./text/terms";
 
@@ -55,7 +55,7 @@ export async function snippetsOf(
   }
   const attached = await attachedFields(db, [...unexplained.keys()]);
   for (const [id, missing] of unexplained) {
-    snippets.set(id, firstSnippet(attached.get(id) ?? [], terms, missing));
+    snippets.set(id, firstSnippet(withinLimit(attached.get(id)), terms, missing));
   }
   return snippets;
 }

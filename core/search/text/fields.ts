@@ -2,6 +2,7 @@ import { liveRecords } from "../../db/records";
 import type { Db } from "../../db/schema";
 import { groupBy } from "../../lists";
 import type { Find } from "../../records/types";
+import { SEARCH_LIMITS } from "../query";
 import type { Snippet } from "../result";
 
 /** A piece of searchable text besides the title. Each tag and each comment is its own. */
@@ -30,7 +31,7 @@ export function ownFields(find: Find): Field[] {
   return fields;
 }
 
-/** File names, then comments from the oldest, by find id. The order is the same on every side. */
+/** File names, then comments from the newest, by find id. The order is the same on every side. */
 export async function attachedFields(
   db: Db,
   findIds: readonly string[],
@@ -38,10 +39,16 @@ export async function attachedFields(
   const files = await liveRecords(db, "files", "findId", findIds);
   const comments = await liveRecords(db, "messages", "findId", findIds);
   files.sort((a, b) => (a.id < b.id ? -1 : 1));
-  comments.sort((a, b) => a.sentAt - b.sentAt || (a.id < b.id ? -1 : 1));
+  comments.sort((a, b) => b.sentAt - a.sentAt || (a.id < b.id ? -1 : 1));
   const fields: (Field & { findId: string | null })[] = [
     ...files.map(({ findId, name }) => ({ findId, name: "fileName" as const, text: name ?? "" })),
     ...comments.map(({ findId, text }) => ({ findId, name: "comments" as const, text })),
   ];
   return groupBy(fields, (field) => field.findId);
+}
+
+/** The attached fields that are searched: as many whole ones as fit the limit, or `extra` more. */
+export function withinLimit(attached: readonly Field[] = [], extra = 0): Field[] {
+  let room = SEARCH_LIMITS.attachedText + extra;
+  return attached.filter(({ text }) => (room -= text.length) >= 0);
 }
