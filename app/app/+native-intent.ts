@@ -6,6 +6,6 @@ export function redirectSystemPath({
   path: string;
   initial: boolean;
 }): string | null {
-  if (!/dataUrl=|oauthredirect/.test(path)) return path;
+  if (!/^[\w.-]+:\/*(dataUrl=|oauthredirect)/.test(path)) return path;
   return initial ? "/" : null;
 }

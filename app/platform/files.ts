@@ -1,3 +1,4 @@
+import { Refusal } from "@finds/core/refusal";
 import type { FileShelf, ShelvedFile } from "@finds/core/uploads/fileShelf";
 import { storableName } from "@finds/core/uploads/fileTypes";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
@@ -99,6 +100,7 @@ export function handOver(uri: string, file: ShelvedFile): Promise<void> {
 }
 
 export async function measure(uri: string): Promise<{ sizeBytes: number; mime: string }> {
-  const { size, type } = new File(uri);
+  const { exists, size, type } = new File(uri);
+  if (!exists) throw new Refusal("file_unreadable", "That file can't be read. Choose it again.");
   return { sizeBytes: size, mime: type };
 }

@@ -11,6 +11,7 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import type { ImagePickerResult } from "expo-image-picker";
+import { Platform } from "react-native";
 import { measure } from "./files";
 
 export type Picked = Omit<OfferedFile, "sizeBytes">;
@@ -33,7 +34,12 @@ function firstMedia({ assets }: ImagePickerResult): Picked | null {
 
 /** The system's picker needs no permission. */
 export async function pickFromGallery(kind: MediaKind): Promise<Picked | null> {
-  return firstMedia(await launchImageLibraryAsync({ mediaTypes: [kind] }));
+  // In a browser the image picker throws on a file with no type, as HEIC often is.
+  if (Platform.OS === "web") return pickFile(kind === "images" ? "image/*,.heic,.heif" : "video/*");
+  // Without the download, iOS fails on a video that is kept in iCloud.
+  return firstMedia(
+    await launchImageLibraryAsync({ mediaTypes: [kind], shouldDownloadFromNetwork: true }),
+  );
 }
 
 export async function captureWithCamera(kind: MediaKind): Promise<Picked | null> {
@@ -44,7 +50,8 @@ export async function captureWithCamera(kind: MediaKind): Promise<Picked | null>
 }
 
 export async function pickFile(type = "*/*"): Promise<Picked | null> {
-  const [asset] = (await getDocumentAsync({ type })).assets ?? [];
+  // A browser would otherwise read the whole file, however large, before its size is checked.
+  const [asset] = (await getDocumentAsync({ type, base64: false })).assets ?? [];
   return asset ? { uri: asset.uri, name: asset.name, mime: asset.mimeType } : null;
 }
 

@@ -1,42 +1,43 @@
-import type { Share } from "@finds/core/finds/shares";
+import { useLinkingURL } from "expo-linking";
 import { router } from "expo-router";
-import { useShareIntent } from "expo-share-intent";
-import type { ShareIntent } from "expo-share-intent";
-import { useEffect, useEffectEvent } from "react";
+import { ShareIntentModule } from "expo-share-intent";
+import { useEffect } from "react";
+import { Platform } from "react-native";
 import { showError, showToast } from "@/components/ui/Toast";
+import { sharesIn } from "./deliveredShares";
 import { addIncomingShares, readIncomingShares } from "./incomingShares";
-
-/** It reads `text`, since the library's `webUrl` cuts addresses at a comma or an accent. */
-function sharesIn({ files, text, meta }: ShareIntent): Share[] {
-  if (!files?.length) return [{ text: text ?? "", title: meta?.title }];
-  return files.map(({ path, fileName, mimeType, size }) => ({
-    file: { uri: path, name: fileName, mime: mimeType, sizeBytes: size ?? 0 },
-  }));
-}
+import { SHARE_LINK } from "./shareLink";
 
 const openShares = (): void => router.navigate("/share");
+const sayUnshared = (): void =>
+  showToast("That couldn't be shared to Finds. Try adding it from here.");
+
+async function receive(delivered: unknown): Promise<void> {
+  const shares = await sharesIn(delivered);
+  if (shares.length === 0) return sayUnshared();
+  await addIncomingShares(shares);
+  openShares();
+}
 
 /** Takes what other apps share, signed in or not, and opens Add Find on it. */
 export function ShareReceiver(): null {
-  const { hasShareIntent, shareIntent, resetShareIntent, error } = useShareIntent({
-    resetOnBackground: false,
-  });
-  const reset = useEffectEvent(() => resetShareIntent());
+  const link = useLinkingURL() ?? "";
 
   useEffect(() => {
-    if (!hasShareIntent) return;
-    addIncomingShares(sharesIn(shareIntent)).then(() => {
-      reset();
-      openShares();
-    }, showError);
-  }, [hasShareIntent, shareIntent]);
+    const [, key] = SHARE_LINK.exec(link) ?? [];
+    const subscriptions = [
+      ShareIntentModule?.addListener("onError", sayUnshared),
+      ShareIntentModule?.addListener("onChange", ({ value }) => {
+        receive(value).then(() => key && ShareIntentModule?.clearShareIntent(key), sayUnshared);
+      }),
+    ];
+    // Android holds the share that started the app until asked, and sends later ones by itself.
+    if (key || Platform.OS === "android") ShareIntentModule?.getShareIntent(link);
+    return () => subscriptions.forEach((subscription) => subscription?.remove());
+  }, [link]);
 
   useEffect(() => {
     readIncomingShares().then((waiting) => waiting.length > 0 && openShares(), showError);
   }, []);
-
-  useEffect(() => {
-    if (error) showToast("That couldn't be shared to Finds. Try adding it from here.");
-  }, [error]);
   return null;
 }
