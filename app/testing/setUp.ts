@@ -8,6 +8,20 @@ import { databaseFiles } from "./standIns/sqlite";
 jest.mock("expo-sqlite", () => require("./standIns/sqlite"));
 jest.mock("expo-secure-store", () => require("./standIns/secureStore"));
 jest.mock("expo-crypto", () => require("./standIns/crypto"));
+jest.mock("expo-audio", () => require("./standIns/media").audio);
+jest.mock("expo-video", () => require("./standIns/media").video);
+jest.mock("expo-image-picker", () => require("./standIns/pickers").imagePicker);
+jest.mock("expo-document-picker", () => require("./standIns/pickers").documentPicker);
+jest.mock("expo-image-manipulator", () => require("./standIns/pickers").imageManipulator);
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn(async () => {}) }));
+jest.mock("expo-share-intent", () => require("./standIns/shareSheet"));
+jest.mock(
+  "../../node_modules/expo-linking/build/ExpoLinking",
+  () => require("./standIns/shareSheet").linking,
+);
+jest.mock("react-native-webview", () => require("./standIns/nativeViews").webView);
+jest.mock("@expo/dom-webview", () => require("./standIns/nativeViews").domWebView);
+jest.mock("react-native-maps", () => require("./standIns/nativeViews").maps);
 jest.mock("expo-contacts", () => require("./standIns/contacts"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
