@@ -56,7 +56,9 @@ export function openFileShelf(accountKey: string): FileShelf {
       edit(bytes);
       return keep(id, bytes);
     },
-    remove: async (id) => void (await (await cache()).delete(keyOf(id))),
+    async remove(id) {
+      await (await cache()).delete(keyOf(id));
+    },
     async upload(file, transfer) {
       const form = new FormData();
       form.append("id", file.id);

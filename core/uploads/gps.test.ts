@@ -43,10 +43,10 @@ test("a PNG's checksum still holds", () => {
   expect(png.readUInt32BE(96)).toBe(crc32(png.subarray(12, 96)));
 });
 
-test("a header that occurs by chance changes nothing", () => {
+test("a header that occurs by chance changes nothing", async () => {
   const property = fc.property(fc.uint8Array({ maxLength: 200 }), (noise) => {
     const bytes = Buffer.concat([Buffer.from("II*\0\b\0\0\0"), noise]);
     expect(erased(bytes)).toEqual(bytes);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });

@@ -60,10 +60,11 @@ export function filesAwaitingBytes({ db, userId }: DeviceStore): Promise<FileInG
 export async function dropFinishedUploads(draft: Draft): Promise<void> {
   const dropped = await draft.tx
     .deleteFrom("uploads")
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom("files")
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom("files")
             .innerJoin("finds", "finds.id", "files.findId")
             .select("files.id")
             .whereRef("files.id", "=", "uploads.fileId")
@@ -83,8 +84,10 @@ export function nextUpload(db: DeviceDb): Promise<QueuedUpload | undefined> {
     .innerJoin("files", "files.id", "uploads.fileId")
     .select(["files.id", "name", "mime", "sizeBytes", "uploads.attempts", "nextAttemptAt"])
     .where("uploads.state", "!=", "failed")
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom("outbox").select("position").whereRef("recordId", "=", "files.id"))),
+    .where((eb) =>
+      eb.not(
+        eb.exists(eb.selectFrom("outbox").select("position").whereRef("recordId", "=", "files.id")),
+      ),
     )
     .orderBy("nextAttemptAt")
     .orderBy("sizeBytes")

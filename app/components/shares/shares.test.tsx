@@ -78,12 +78,12 @@ test("a share while closed and signed out opens after sign-in", async () => {
 });
 
 test("a share outlives the background, and the process dying there", async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
+  const subscribe = jest.spyOn(AppState, "addEventListener").mockClear();
   sharePage();
   await renderApp("/");
   await type("Note", "At sunset");
   for (const state of ["background", "active"] as const) {
-    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+    for (const [event, listener] of subscribe.mock.calls) {
       if (event === "change") listener(state);
     }
   }
