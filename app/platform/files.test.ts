@@ -17,10 +17,11 @@ test("a waiting upload goes out after the documents folder has moved", async () 
   jest.spyOn(Paths, "document", "get").mockReturnValue(moved);
 
   let sent: unknown;
+  let reply = (): void => {};
   jest.spyOn(File.prototype, "upload").mockImplementation(async function (this: File, url, how) {
     sent = { url, text: this.textSync(), ...how };
     how?.onProgress?.({ bytesSent: 1, totalBytes: 4 });
-    await screen.findByText("Uploading 25%");
+    await new Promise<void>((resolve) => (reply = resolve));
     return { status: 200, body: "{}", headers: {} };
   });
   const page = { changes: {}, cursor: "1", hasMore: false, remaining: 0, epoch: "1" };
@@ -28,6 +29,8 @@ test("a waiting upload goes out after the documents folder has moved", async () 
   answer("GET /sync/pull", () => ({ ...page, ...access, serverTime: Date.now() }));
   await renderApp(`/finds/${find.id}`);
 
+  expect(await screen.findByText("Uploading 25%")).toBeVisible();
+  reply();
   const uploads = store.db.selectFrom("uploads").select("state");
   await waitFor(async () => expect(await uploads.execute()).toEqual([{ state: "done" }]));
   expect(sent).toMatchObject({

@@ -15,13 +15,13 @@ export const audio = {
   RecordingPresets: { HIGH_QUALITY: {} },
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
-  useAudioRecorder: () => recorder,
-  useAudioRecorderState: () => ({ durationMillis: 3000 }),
+  useAudioRecorder: (): object => recorder,
+  useAudioRecorderState: (): object => ({ durationMillis: 3000 }),
   useAudioPlayer: jest.fn((_source: { uri: string }) => audioPlayer),
-  useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 65 }),
+  useAudioPlayerStatus: (): object => ({ playing: false, currentTime: 0, duration: 65 }),
 };
 
 export const video = {
-  useVideoPlayer: (source: { uri: string }) => ({ source }),
+  useVideoPlayer: (source: { uri: string }): object => ({ source }),
   VideoView: (props: object): ReactNode => createElement(View, { ...props, testID: "video" }),
 };

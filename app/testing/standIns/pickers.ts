@@ -9,6 +9,6 @@ export const documentPicker = { getDocumentAsync: jest.fn() };
 const image = { saveAsync: async () => ({ base64: "c21hbGw=" }), release() {} };
 const context = { resize: () => context, renderAsync: async () => image, release() {} };
 export const imageManipulator = {
-  ImageManipulator: { manipulate: () => context },
+  ImageManipulator: { manipulate: (): object => context },
   SaveFormat: { JPEG: "jpeg" },
 };

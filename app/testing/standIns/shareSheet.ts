@@ -9,7 +9,7 @@ let link: string | null = null;
 let nonce = 0;
 
 export const ShareIntentModule = {
-  addListener(event: string, listener: Listener) {
+  addListener(event: string, listener: Listener): { remove(): void } {
     listeners.set(event, listener);
     return { remove: () => listeners.delete(event) };
   },
@@ -28,7 +28,7 @@ export const ShareIntentModule = {
 /** The native half of expo-linking, through which iOS announces a share. */
 export const linking = {
   getLinkingURL: (): string | null => link,
-  addListener(_event: string, listener: (event: { url: string }) => void) {
+  addListener(_event: string, listener: (event: { url: string }) => void): { remove(): void } {
     linkListeners.add(listener);
     return { remove: () => linkListeners.delete(listener) };
   },
