@@ -54,17 +54,20 @@ export function useSearchBox(initial: SearchState): SearchBoxControls {
   const [state, setState] = useState(reading.state);
   if (printSearch(state) !== printSearch(reading.state)) setState(reading.state);
 
-  const unknownPlace = [...reading.placesToLookUp, ...placesMentioned(box.typed)].find(
-    (name) => !places.has(name),
+  // As JSON, so that the effect runs again only when the names change.
+  const unknownPlaces = JSON.stringify(
+    [...reading.placesToLookUp, ...placesMentioned(box.typed)].filter((name) => !places.has(name)),
   );
   useEffect(() => {
-    if (unknownPlace === undefined) return;
-    const timer = setTimeout(async () => {
-      const place = await placeCalled(store, api, unknownPlace).catch(() => null);
-      setPlaces((known) => new Map(known).set(unknownPlace, place));
-    }, LOOK_UP_PAUSE_MS);
+    const names = JSON.parse(unknownPlaces) as string[];
+    if (names.length === 0) return;
+    async function lookUp(name: string): Promise<void> {
+      const place = await placeCalled(store, api, name).catch(() => null);
+      setPlaces((known) => new Map(known).set(name, place));
+    }
+    const timer = setTimeout(() => void Promise.all(names.map(lookUp)), LOOK_UP_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [store, api, unknownPlace]);
+  }, [store, api, unknownPlaces]);
 
   const show = useCallback((next: SearchState) => {
     edit(boxOf(next));
