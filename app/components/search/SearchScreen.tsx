@@ -1,38 +1,26 @@
-import { space } from "@finds/core/look/tokens";
 import type { SearchState } from "@finds/core/search/language/filters";
 import { keepSearch } from "@finds/core/search/language/history";
-import type { ChipName } from "@finds/core/search/language/labels";
 import { printSearch } from "@finds/core/search/language/print";
 import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Banner } from "@/components/ui/Banner";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { showError } from "@/components/ui/Toast";
 import { useDevice } from "@/context/device";
-import { useSyncStatus } from "@/hooks/useSyncStatus";
+import { AnswerPane } from "./AnswerPane";
+import type { SheetName } from "./AnswerPane";
 import { SaveSearchButton } from "./KeptSearches";
-import { Results } from "./Results";
 import { SearchField } from "./SearchField";
-import { FilterSheet } from "./sheets/FilterSheet";
-import { SortSheet } from "./sheets/SortSheet";
-import { TipsSheet } from "./sheets/TipsSheet";
-import { useAnswer } from "./useAnswer";
 import { useSearchBox } from "./useSearchBox";
 import { useRouteSearch, useSearchInRoute } from "./useSearchRoute";
 
-type SheetName = ChipName | "sort" | "tips";
-
 export function SearchScreen(): ReactNode {
   const { store } = useDevice();
-  const { online } = useSyncStatus();
   const inRoute = useRouteSearch();
   const controls = useSearchBox(inRoute);
   const { state, context, edit, show } = controls;
   const writeRoute = useSearchInRoute(inRoute, state, show);
-  const answer = useAnswer(state, context.today);
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
   const openSheet = useCallback(
@@ -60,11 +48,6 @@ export function SearchScreen(): ReactNode {
     [writeRoute, remember],
   );
 
-  const sheetProps = {
-    state,
-    onChange: (filters: SearchState["filters"]) => edit((box) => ({ ...box, filters })),
-    onClose: () => setSheet(null),
-  };
   return (
     <Screen
       variant="tab"
@@ -81,39 +64,14 @@ export function SearchScreen(): ReactNode {
       }
     >
       <SearchField controls={controls} onOpenChip={openSheet} onSubmit={remember} />
-      {(online === false || answer.alone) && (
-        <Banner
-          icon="cloud-offline-outline"
-          tone="neutral"
-          message="Searching this device"
-          style={styles.banner}
-        />
-      )}
-      <Results
-        answer={answer}
-        context={context}
-        onPick={show}
+      <AnswerPane
+        {...{ state, context, sheet }}
         onOpenSheet={openSheet}
+        onCloseSheet={() => setSheet(null)}
+        onPick={show}
+        onChange={(filters) => edit((box) => ({ ...box, filters }))}
         onOpenFind={openFind}
       />
-      {sheet === "tips" ? (
-        <TipsSheet onClose={sheetProps.onClose} />
-      ) : sheet === "sort" ? (
-        <SortSheet {...sheetProps} />
-      ) : (
-        sheet && (
-          <FilterSheet
-            {...sheetProps}
-            chip={sheet}
-            context={context}
-            total={answer.result?.total}
-          />
-        )
-      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: space.lg, marginVertical: space.xs },
-});
