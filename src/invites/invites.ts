@@ -54,6 +54,23 @@ export function createInvite(
   });
 }
 
+/** Expires the group's invites: all of them, or those made up to `madeBy`. */
+export async function endInvites(
+  db: Db,
+  groupId: string,
+  now: number,
+  madeBy: number | null,
+): Promise<void> {
+  await syncTables(db)
+    .updateTable("invites")
+    .set({ expiresAt: now - 1 })
+    .where("groupId", "=", groupId)
+    .$if(madeBy !== null, (query) =>
+      query.where("expiresAt", "<=", Number(madeBy) + INVITE_LIFETIME),
+    )
+    .execute();
+}
+
 function usedUp(): Refusal {
   return new Refusal("invite_used_up", "This invite has been used up. Ask for a new one.");
 }

@@ -37,6 +37,11 @@ export class LedgerEntry {
     this.streams = new StreamWriter(tx);
   }
 
+  /** How much has been written so far, cascades included. */
+  get characters(): number {
+    return this.streams.characters;
+  }
+
   /** Stores a version that has passed the rules, and returns it as stored. */
   async record(change: Change): Promise<Change> {
     const groupId = groupIdOf(change);
@@ -101,11 +106,16 @@ export class LedgerEntry {
     await this.writer.put<TableName>("users", [change.record]);
     await this.streams.append(personalStream(id), change);
     this.announce(null, id);
-    // Groups that the person has left still show their name on what they wrote.
+    // Groups that the person has left still show their name on what they wrote. An owner can
+    // claim to remove anyone, so only a group that has had the person's record counts.
     const left = await syncTables(this.tx)
       .selectFrom("revocations")
+      .innerJoin("streams", "streams.key", "revocations.groupId")
+      .innerJoin("streamEntries", "streamEntries.stream", "streams.number")
       .select("groupId")
       .where("userId", "=", id)
+      .where("recordId", "=", id)
+      .where("tableName", "=", "users")
       .execute();
     const joined = await liveRecords(this.tx, "memberships", "userId", [id]);
     const groupIds = [...left, ...joined].map(({ groupId }) => groupId);

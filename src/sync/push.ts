@@ -1,3 +1,4 @@
+import { setTimeout as pause } from "node:timers/promises";
 import type { PushResult } from "@finds/core/api/shapes";
 import { storedVersion } from "@finds/core/db/records";
 import { id } from "@finds/core/records/fields";
@@ -8,10 +9,13 @@ import { authorise, roleOf } from "@finds/core/rules/permissions";
 import type { Actor, Role } from "@finds/core/rules/permissions";
 import { settle } from "@finds/core/rules/settle";
 import { z } from "zod";
+import { endInvites } from "../invites/invites";
 import type { Ledger } from "./ledger";
 import type { LedgerEntry } from "./ledgerEntry";
 import { beatsStored, withHonestStamp } from "./stamps";
-import { syncTables } from "./tables";
+
+/** A transaction holds up every other request, so a heavy push commits in turns. */
+const TURN = { characters: 500_000, milliseconds: 1000, pauseMs: 5 };
 
 const recordAddress = z.object({ table: z.enum(TABLE_NAMES), record: z.object({ id }) });
 
@@ -41,48 +45,61 @@ async function apply(
 
   const settled = await settle(actor, change, stored);
   const { table, record } = await entry.record(await withHonestStamp(tx, settled, stored, now));
-  if (table === "memberships" && stored && fieldOf(record, "userId") !== actor.id) {
-    // The removed member may still hold an invite.
-    await syncTables(tx)
-      .updateTable("invites")
-      .set({ expiresAt: now - 1 })
-      .where("groupId", "=", record.groupId ?? "")
-      .execute();
+  if (table === "memberships" && fieldOf(record, "userId") !== actor.id) {
+    // The removed member may still hold an invite. An unknown membership is an old removal sent
+    // again after a restore, and the invites made since then are to bring the others back.
+    await endInvites(tx, record.groupId ?? "", now, stored ? null : record.updatedAt);
   }
   return record;
 }
 
-/** Applies the changes in order, in one transaction. A refused one doesn't stop the rest. */
-export function pushChanges(
+/** Applies changes from the front of the list until this transaction has had its turn. */
+async function applySome(
+  entry: LedgerEntry,
+  userId: string,
+  changes: readonly unknown[],
+  now: () => number,
+): Promise<PushResult[]> {
+  const deadline = performance.now() + TURN.milliseconds;
+  const roles = new Map<string, Role | null>();
+  const actor: Actor = {
+    id: userId,
+    db: entry.tx,
+    async roleIn(groupId) {
+      if (!roles.has(groupId)) roles.set(groupId, await roleOf(entry.tx, userId, groupId));
+      return roles.get(groupId) ?? null;
+    },
+  };
+
+  const results: PushResult[] = [];
+  for (const input of changes) {
+    try {
+      const change = parseChange(input);
+      results.push({ status: "ok", record: await apply(entry, actor, change, now()) });
+      if (change.table === "groups" || change.table === "memberships") roles.clear();
+    } catch (error) {
+      // The rules refuse before anything is written, so there is nothing to undo.
+      if (!(error instanceof Refusal)) throw error;
+      const { code, message } = error;
+      const record = await visibleVersion(actor, input);
+      results.push({ status: "rejected", error: { code, message }, record });
+    }
+    if (entry.characters > TURN.characters || performance.now() > deadline) break;
+  }
+  return results;
+}
+
+/** Applies the changes in order. A refused one doesn't stop the rest. */
+export async function pushChanges(
   ledger: Ledger,
   userId: string,
   changes: readonly unknown[],
 ): Promise<PushResult[]> {
-  return ledger.write(async (entry) => {
-    const roles = new Map<string, Role | null>();
-    const actor: Actor = {
-      id: userId,
-      db: entry.tx,
-      async roleIn(groupId) {
-        if (!roles.has(groupId)) roles.set(groupId, await roleOf(entry.tx, userId, groupId));
-        return roles.get(groupId) ?? null;
-      },
-    };
-
-    const results: PushResult[] = [];
-    for (const input of changes) {
-      try {
-        const change = parseChange(input);
-        results.push({ status: "ok", record: await apply(entry, actor, change, ledger.now()) });
-        if (change.table === "groups" || change.table === "memberships") roles.clear();
-      } catch (error) {
-        // The rules refuse before anything is written, so there is nothing to undo.
-        if (!(error instanceof Refusal)) throw error;
-        const { code, message } = error;
-        const record = await visibleVersion(actor, input);
-        results.push({ status: "rejected", error: { code, message }, record });
-      }
-    }
-    return results;
-  });
+  const results: PushResult[] = [];
+  while (results.length < changes.length) {
+    if (results.length > 0) await pause(TURN.pauseMs);
+    const rest = changes.slice(results.length);
+    results.push(...(await ledger.write((entry) => applySome(entry, userId, rest, ledger.now))));
+  }
+  return results;
 }

@@ -24,6 +24,8 @@ export function personalStream(userId: string): string {
 
 /** Gives one transaction's changes their sequence numbers. A group's stream key is its id. */
 export class StreamWriter {
+  /** The length of all the records appended. */
+  characters = 0;
   private readonly tx: ReturnType<typeof syncTables>;
   private readonly streams = new Map<string, OpenStream>();
 
@@ -39,6 +41,7 @@ export class StreamWriter {
     const stream = await this.open(key);
     const seq = ++stream.head;
     const size = JSON.stringify(record).length;
+    this.characters += size;
     stream.entries.set(`${table} ${record.id}`, {
       seq,
       tableName: table,
