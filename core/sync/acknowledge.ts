@@ -1,11 +1,11 @@
 import type { PushResult } from "../api/shapes";
-import { liveRecords, storedVersion } from "../db/records";
+import { liveRecords, ROWS_PER_STATEMENT, storedVersion } from "../db/records";
 import type { Draft } from "../device/draft";
 import { addNotice } from "../device/notices";
 import { changeOf, unsentStates } from "../device/outbox";
 import { purgeGroup } from "../device/purge";
 import type { OutboxRow } from "../device/schema";
-import { groupBy } from "../lists";
+import { groupBy, inChunks } from "../lists";
 import { fieldOf, TABLES } from "../records/tables";
 import type { Change, TableName, Version } from "../records/types";
 
@@ -45,14 +45,32 @@ function explainRefusal(draft: Draft, row: OutboxRow, { error }: Rejection): Pro
   });
 }
 
+/**
+ * A failed message waits for its author, who can't retry one that is no longer shown and needn't
+ * retry one that did arrive. Sending it again gets the server's verdict.
+ */
+async function resendFailed(draft: Draft, messageIds: string[]): Promise<void> {
+  for (const chunk of inChunks(messageIds, ROWS_PER_STATEMENT)) {
+    const requeued = await draft.tx
+      .updateTable("outbox")
+      .set({ state: "queued", attempts: 0 })
+      .where("recordId", "in", chunk)
+      .where("state", "=", "failed")
+      .returning("position")
+      .execute();
+    if (requeued.length === 0) continue;
+    draft.topics.add("outbox");
+    draft.hasQueued = true;
+  }
+}
+
 /** The server deletes a find's comments with it, but a restored one may never have had them. */
 async function forgetOrphanedComments(draft: Draft, deletedFinds: Version[]): Promise<void> {
   const findIds = deletedFinds.map((find) => find.id);
   const comments = await liveRecords(draft.tx, "messages", "findId", findIds);
-  await draft.writer.forget(
-    "messages",
-    comments.map((comment) => comment.id),
-  );
+  const commentIds = comments.map((comment) => comment.id);
+  await draft.writer.forget("messages", commentIds);
+  await resendFailed(draft, commentIds);
 }
 
 /** Takes the server's versions, except of records that were edited again meanwhile. */
@@ -65,6 +83,7 @@ export async function takeServerVersions(
   const unsent = await unsentStates(draft.tx, table, ids);
   const taken = versions.filter((version) => version.deleted || !unsent.has(version.id));
   await draft.writer.put(table, taken);
+  if (table === "messages") await resendFailed(draft, [...unsent.keys()]);
   if (table === "finds")
     await forgetOrphanedComments(
       draft,
