@@ -12,10 +12,12 @@ const openShares = (): void => router.navigate("/share");
 const sayUnshared = (): void =>
   showToast("That couldn't be shared to Finds. Try adding it from here.");
 
-async function receive(delivered: unknown): Promise<void> {
+/** iOS keeps a share under `key` until it is cleared. */
+async function receive(delivered: unknown, key: string | undefined): Promise<void> {
   const shares = await sharesIn(delivered);
   if (shares.length === 0) return sayUnshared();
   await addIncomingShares(shares);
+  if (key) await ShareIntentModule?.clearShareIntent(key);
   openShares();
 }
 
@@ -28,7 +30,7 @@ export function ShareReceiver(): null {
     const subscriptions = [
       ShareIntentModule?.addListener("onError", sayUnshared),
       ShareIntentModule?.addListener("onChange", ({ value }) => {
-        receive(value).then(() => key && ShareIntentModule?.clearShareIntent(key), sayUnshared);
+        receive(value, key).catch(sayUnshared);
       }),
     ];
     // Android holds the share that started the app until asked, and sends later ones by itself.
