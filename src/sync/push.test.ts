@@ -35,15 +35,15 @@ describe("a heavy push", () => {
     const [moved, target] = [collection(), collection()];
     await push([moved, target, ...Array.from({ length: 100 }, () => collection(moved.id))]);
 
-    let commits = 0;
-    server.parts.signals.subscribe(() => void commits++);
+    const commits: unknown[] = [];
+    server.parts.signals.subscribe((signal) => void commits.push(signal));
     const moves = Array.from({ length: 41 }, (_, at) => ({
       ...moved,
       parentId: at % 2 ? null : target.id,
       updatedAt: LONG_AGO + 1 + at,
     }));
     const { results } = await push(moves);
-    expect(commits).toBeGreaterThan(1);
+    expect(commits.length).toBeGreaterThan(1);
     expect(results.at(-1)).toMatchObject({ record: { parentId: target.id, depth: 1 } });
   });
 });

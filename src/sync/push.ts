@@ -58,7 +58,7 @@ async function applySome(
   entry: LedgerEntry,
   userId: string,
   changes: readonly unknown[],
-  now: () => number,
+  ledger: Ledger,
 ): Promise<PushResult[]> {
   const deadline = performance.now() + TURN.milliseconds;
   const roles = new Map<string, Role | null>();
@@ -75,7 +75,7 @@ async function applySome(
   for (const input of changes) {
     try {
       const change = parseChange(input);
-      results.push({ status: "ok", record: await apply(entry, actor, change, now()) });
+      results.push({ status: "ok", record: await apply(entry, actor, change, ledger.now()) });
       if (change.table === "groups" || change.table === "memberships") roles.clear();
     } catch (error) {
       // The rules refuse before anything is written, so there is nothing to undo.
@@ -99,7 +99,7 @@ export async function pushChanges(
   while (results.length < changes.length) {
     if (results.length > 0) await pause(TURN.pauseMs);
     const rest = changes.slice(results.length);
-    results.push(...(await ledger.write((entry) => applySome(entry, userId, rest, ledger.now))));
+    results.push(...(await ledger.write((entry) => applySome(entry, userId, rest, ledger))));
   }
   return results;
 }
