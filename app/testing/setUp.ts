@@ -19,7 +19,13 @@ jest.mock(
   "../../node_modules/expo-linking/build/ExpoLinking",
   () => require("./standIns/shareSheet").linking,
 );
+jest.mock(
+  "@react-native-community/datetimepicker",
+  () => require("./standIns/nativeViews").dateTimePicker,
+);
 jest.mock("react-native-webview", () => require("./standIns/nativeViews").webView);
+// Metro sets where an export keeps its "use dom" pages.
+jest.mock("expo/src/dom/base", () => ({ getBaseURL: () => "file:///android_asset/www.bundle" }));
 jest.mock("@expo/dom-webview", () => require("./standIns/nativeViews").domWebView);
 jest.mock("react-native-maps", () => require("./standIns/nativeViews").maps);
 jest.mock("expo-contacts", () => require("./standIns/contacts"));

@@ -10,9 +10,6 @@ import { saveFileFind, textAt } from "@/testing/phoneFiles";
 import { renderApp, signedInStore } from "@/testing/renderApp";
 import { audio, audioPlayer } from "@/testing/standIns/media";
 
-// Metro sets where an export keeps its "use dom" pages.
-jest.mock("expo/src/dom/base", () => ({ getBaseURL: () => "file:///android_asset/www.bundle" }));
-
 async function openFind(fields: FindFields): Promise<void> {
   const store = await signedInStore();
   const { id: groupId } = await createGroup(store, "Lisbon trip");

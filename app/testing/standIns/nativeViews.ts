@@ -21,3 +21,8 @@ export const maps = {
   Marker: viewNamed("marker"),
   UrlTile: viewNamed("tiles"),
 };
+export const dateTimePicker = {
+  __esModule: true,
+  default: viewNamed("dateTimePicker"),
+  DateTimePickerAndroid: { open: jest.fn() },
+};

@@ -39,7 +39,7 @@ export function memoryShelf(server: TestApp, device: TestDevice): MemoryShelf {
     async download({ id }, { url, headers }) {
       const reply = await device.link(url, () => server.fetch(url, { headers }));
       if (!reply.ok) return { status: reply.status, body: await reply.text() };
-      copies.set(id, await reply.bytes());
+      copies.set(id, new Uint8Array(await reply.arrayBuffer()));
       return { status: 200, body: "" };
     },
   };
