@@ -18,7 +18,9 @@ test.each([
   const bands = priceBands(spread.prices ?? [], "EUR");
   expect(bands).toHaveLength(bandCount);
   for (const { filter, count } of bands) {
-    const { total } = await shelf.search(toSearchQuery({ text: "", filters: [filter] }, context.today));
+    const { total } = await shelf.search(
+      toSearchQuery({ text: "", filters: [filter] }, context.today),
+    );
     expect(total).toBe(count);
   }
 });
