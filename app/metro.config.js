@@ -1,3 +1,4 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-module.exports = getDefaultConfig(__dirname);
+// Every checkout shares Metro's cache, and DOM components leave absolute paths in it.
+module.exports = { ...getDefaultConfig(__dirname), cacheVersion: __dirname };
