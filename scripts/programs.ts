@@ -7,7 +7,7 @@ interface Program {
   howToGet: string;
 }
 
-export const PROGRAMS = {
+const PROGRAMS = {
   chromium: {
     setting: "CHROMIUM_PATH",
     names: ["chromium", "chromium-browser", "google-chrome"],

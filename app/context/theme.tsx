@@ -5,7 +5,7 @@ import { createContext, use, useEffect, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
 
-export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
+const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface Theme {

@@ -22,7 +22,7 @@ export interface Gazetteer {
 
 export type TownEntry = Omit<Town, "exact"> & { otherNames: readonly string[] };
 
-export const MOST_TOWNS = 10;
+const MOST_TOWNS = 10;
 export const LONGEST_PLACE_QUERY = 200;
 
 /** Case, accents and punctuation aside: "saint etienne" is Saint-Étienne. */

@@ -77,7 +77,7 @@ export const findFields = z
     message: "A price needs a currency",
   });
 
-export const fileFields = z.object({
+const fileFields = z.object({
   name: optional(text("File name", LIMITS.fileName)),
   // Pickers give no type for formats that they don't know, such as HEIC.
   mime: optional(text("File type", 255)).transform((mime) => mime ?? "application/octet-stream"),

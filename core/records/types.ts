@@ -14,9 +14,7 @@ export type FileRecord = Records["files"];
 export type Reaction = Records["reactions"];
 export type Message = Records["messages"];
 export type GroupEvent = Records["events"];
-export type EventFind = Records["eventFinds"];
 export type Rsvp = Records["rsvps"];
-export type ReadMarker = Records["readMarkers"];
 export type FindType = Find["type"];
 
 /** What a delete leaves: ids and stamps. It also keeps the record's other ids, such as `findId`. */

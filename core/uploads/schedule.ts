@@ -6,7 +6,7 @@ import type { FileRecord } from "../records/types";
 import type { ShelvedFile } from "./fileShelf";
 
 const MINUTE = 60_000;
-export const RETRY_DELAYS_MS = [MINUTE, 4 * MINUTE, 16 * MINUTE];
+const RETRY_DELAYS_MS = [MINUTE, 4 * MINUTE, 16 * MINUTE];
 
 export type QueuedUpload = ShelvedFile & Pick<UploadRow, "attempts" | "nextAttemptAt">;
 type FileInGroup = Pick<FileRecord, "id" | "groupId">;

@@ -8,7 +8,7 @@ import type { Parts } from "../parts";
 import type { LedgerEntry } from "../sync/ledgerEntry";
 import { devicesOf, forgetDevices } from "./devices";
 
-export const DELETED_ACCOUNT_NAME = "Deleted account";
+const DELETED_ACCOUNT_NAME = "Deleted account";
 
 type Stamp = (record: Version) => number;
 

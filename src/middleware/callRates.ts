@@ -3,8 +3,8 @@ import type { AppEnv, Parts } from "../parts";
 import type { Rate } from "./rateLimiter";
 
 /** Ceilings on runaway clients. Calls that cost money or can be guessed at have their own. */
-export const CALLS_PER_NETWORK: Rate = { times: 6000, seconds: 60 };
-export const CALLS_PER_PERSON: Rate = { times: 30_000, seconds: 60 };
+const CALLS_PER_NETWORK: Rate = { times: 6000, seconds: 60 };
+const CALLS_PER_PERSON: Rate = { times: 30_000, seconds: 60 };
 
 export function limitByNetwork({ limiter }: Parts): MiddlewareHandler<AppEnv> {
   return (c, next) => {

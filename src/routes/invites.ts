@@ -7,7 +7,7 @@ import type { Rate } from "../middleware/rateLimiter";
 import { validate } from "../middleware/validate";
 import type { AppEnv, Parts } from "../parts";
 
-export const INVITES_PER_PERSON: Rate = { times: 1000, seconds: 86_400 };
+const INVITES_PER_PERSON: Rate = { times: 1000, seconds: 86_400 };
 export const WRONG_INVITES_PER_PERSON: Rate = { times: 20, seconds: 600 };
 /** Accounts are free to make, so guesses are counted by network too. */
 export const WRONG_INVITES_PER_NETWORK: Rate = { times: 200, seconds: 600 };

@@ -1,8 +1,7 @@
 import { collectionTree } from "@finds/core/collections/tree";
 import { liveRecords } from "@finds/core/db/records";
 import type { Db } from "@finds/core/db/schema";
-import { domainOf } from "@finds/core/links/address";
-import { pageKey } from "@finds/core/links/samePage";
+import { findsOfPage } from "@finds/core/links/findsOfPage";
 import type { SavedPage, SavingGroup } from "@finds/core/links/saving";
 import { groupBy } from "@finds/core/lists";
 import { webUrl } from "@finds/core/records/fields";
@@ -11,9 +10,12 @@ import { z } from "zod";
 import { validate } from "../middleware/validate";
 import type { AppEnv, Parts } from "../parts";
 
+async function groupIdsOf(db: Db, userId: string): Promise<string[]> {
+  return (await liveRecords(db, "memberships", "userId", [userId])).map(({ groupId }) => groupId);
+}
+
 async function groupsOf(db: Db, userId: string): Promise<SavingGroup[]> {
-  const memberships = await liveRecords(db, "memberships", "userId", [userId]);
-  const ids = memberships.map(({ groupId }) => groupId);
+  const ids = await groupIdsOf(db, userId);
   const groups = await liveRecords(db, "groups", "id", ids);
   const collections = await liveRecords(db, "collections", "groupId", ids);
   const byGroup = groupBy(collections, ({ groupId }) => groupId);
@@ -29,21 +31,8 @@ async function groupsOf(db: Db, userId: string): Promise<SavingGroup[]> {
 }
 
 async function savedCopies(db: Db, userId: string, url: string): Promise<SavedPage[]> {
-  const sameSite = await db
-    .selectFrom("finds")
-    .select(["id", "groupId", "url"])
-    .where(
-      "groupId",
-      "in",
-      db.selectFrom("memberships").select("groupId").where("userId", "=", userId),
-    )
-    .where("domain", "=", domainOf(url))
-    .orderBy("foundAt")
-    .execute();
-  const key = pageKey(url);
-  const copies = sameSite.filter((find) => pageKey(find.url ?? "") === key);
-  const newest = new Map(copies.map((find) => [find.groupId, find.id]));
-  return [...newest].map(([groupId, findId]) => ({ findId, groupId }));
+  const finds = await findsOfPage(db, await groupIdsOf(db, userId), url);
+  return finds.map(({ id, groupId }) => ({ findId: id, groupId }));
 }
 
 /** What the extension asks in place of pulling everything. The address goes in a body, not a log. */

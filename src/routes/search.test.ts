@@ -4,13 +4,8 @@ import {
   deleteCollection,
   moveCollection,
 } from "@finds/core/device/actions/collections";
-import {
-  createFind,
-  deleteFind,
-  editFind,
-  moveFind,
-  toggleReaction,
-} from "@finds/core/device/actions/finds";
+import { createFind, deleteFind, editFind, toggleReaction } from "@finds/core/device/actions/finds";
+import { moveFind } from "@finds/core/testing/moveFind";
 import { createGroup } from "@finds/core/device/actions/groups";
 import { deleteMessage, sendMessage } from "@finds/core/device/actions/messages";
 import { Refusal } from "@finds/core/refusal";

@@ -1,4 +1,4 @@
-import { findsOfPage } from "@finds/core/device/reads/finds";
+import { findsOfPage } from "@finds/core/links/findsOfPage";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
@@ -9,7 +9,7 @@ export function AlreadySaved({ url, groupIds }: { url: string; groupIds: string[
   const { data = [] } = useLocalQuery(
     ["findsOfPage", url, groupIds],
     [],
-    (store) => findsOfPage(store, groupIds, url),
+    (store) => findsOfPage(store.db, groupIds, url),
     { gcTime: 0 },
   );
   return data.map(({ id, title, groupName }) => (

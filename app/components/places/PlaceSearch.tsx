@@ -13,7 +13,7 @@ import { currentPosition } from "@/platform/location";
 import type { NamedPlace } from "./lookUpPlace";
 import { usePlaceMatches } from "./usePlaceMatches";
 
-export const CURRENT_POSITION = "Current position";
+const CURRENT_POSITION = "Current position";
 
 export interface PickedPlace extends NamedPlace {
   kind: "current" | "saved" | "town";

@@ -46,7 +46,10 @@ export async function createRecordTables(db: Kysely<unknown>): Promise<void> {
       foundLng: "real?",
       source: "text",
     },
-    [["groupId", "foundAt"]],
+    [
+      ["groupId", "foundAt"],
+      ["groupId", "domain"],
+    ],
   );
   await table("findCollections", { groupId: "text", findId: "text", collectionId: "text" }, [
     ["groupId"],

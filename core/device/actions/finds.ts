@@ -58,18 +58,6 @@ export function editFind(
   return store.write((draft) => draft.edit("finds", id, fields));
 }
 
-/** Null stands for Unsorted. */
-export function moveFind(
-  store: DeviceStore,
-  findId: string,
-  from: string | null,
-  to: string | null,
-): Promise<void> {
-  return store.write((draft) =>
-    refile(draft, findId, { add: to ? [to] : [], remove: from ? [from] : [] }),
-  );
-}
-
 export function deleteFind(store: DeviceStore, id: string): Promise<void> {
   return store.write((draft) => draft.remove("finds", id));
 }

@@ -1,6 +1,4 @@
 import { liveRecord, liveRecords } from "../../db/records";
-import { domainOf } from "../../links/address";
-import { pageKey } from "../../links/samePage";
 import { groupBy } from "../../lists";
 import { canonicalEmoji } from "../../records/emoji";
 import type { FileRecord, Find, Reaction } from "../../records/types";
@@ -81,24 +79,4 @@ export async function readUnsentFinds({ db }: DeviceStore): Promise<UnsentFinds>
     findIds: Object.fromEntries(finds.map((row) => [row.recordId, true])),
     uploads: Object.fromEntries(uploads.map((row) => [row.fileId, row.state])),
   };
-}
-
-export type SavedPage = Pick<Find, "id" | "title" | "groupId"> & { groupName: string };
-
-/** One find for each of these groups that already has this page. */
-export async function findsOfPage(
-  { db }: DeviceStore,
-  groupIds: readonly string[],
-  url: string,
-): Promise<SavedPage[]> {
-  const sameSite = await db
-    .selectFrom("finds")
-    .innerJoin("groups", "groups.id", "finds.groupId")
-    .select(["finds.id", "title", "url", "groupId", "groups.name as groupName"])
-    .where("groupId", "in", groupIds)
-    .where("domain", "=", domainOf(url))
-    .execute();
-  const key = pageKey(url);
-  const samePage = sameSite.filter((find) => find.url !== null && pageKey(find.url) === key);
-  return [...new Map(samePage.map((find) => [find.groupId, find])).values()];
 }

@@ -11,13 +11,8 @@ import {
   deleteEvent,
   editEvent,
 } from "@finds/core/device/actions/events";
-import {
-  createFind,
-  deleteFind,
-  editFind,
-  moveFind,
-  toggleReaction,
-} from "@finds/core/device/actions/finds";
+import { createFind, deleteFind, editFind, toggleReaction } from "@finds/core/device/actions/finds";
+import { moveFind } from "@finds/core/testing/moveFind";
 import {
   createGroup,
   deleteGroup,
