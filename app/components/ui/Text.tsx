@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text as NativeText } from "react-native";
+import { StyleSheet, Text as NativeText } from "react-native";
 import type { TextProps as NativeTextProps } from "react-native";
 import { useTheme } from "@/context/theme";
 import type { ColorName } from "./tones";
@@ -11,6 +11,15 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   centered?: boolean;
 }
+
+const variants = StyleSheet.create({
+  screenTitle: typeStyle("screenTitle"),
+  heading: typeStyle("heading"),
+  strong: typeStyle("strong"),
+  body: typeStyle("body"),
+  label: typeStyle("label"),
+  caption: typeStyle("caption"),
+});
 
 export function Text({
   variant = "body",
@@ -24,7 +33,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       style={[
-        typeStyle(variant),
+        variants[variant],
         { color: colors[color] },
         centered && { textAlign: "center" },
         style,

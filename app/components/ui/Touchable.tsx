@@ -1,11 +1,13 @@
 import { TOUCH_TARGET } from "@finds/core/look/tokens";
 import type { ReactNode } from "react";
-import { Platform, Pressable } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 import type { GestureResponderEvent, PressableProps, StyleProp, ViewStyle } from "react-native";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
+
+const styles = StyleSheet.create({ target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET } });
 
 const TOGGLE_ROLES = new Set<string>(["checkbox", "radio", "switch", "tab"]);
 
@@ -24,7 +26,7 @@ export function Touchable({ style, role = "button", ...rest }: TouchableProps): 
     <Pressable
       role={role}
       style={({ pressed }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+        styles.target,
         style,
         pressed && { opacity: 0.65 },
         rest.disabled && { opacity: 0.5 },
