@@ -1,6 +1,7 @@
-import { liveRecords } from "../../db/records";
+import { sql } from "kysely";
+import { ROWS_PER_STATEMENT } from "../../db/records";
 import type { Db } from "../../db/schema";
-import { groupBy } from "../../lists";
+import { groupBy, inChunks } from "../../lists";
 import type { Find } from "../../records/types";
 import { SEARCH_LIMITS } from "../query";
 import type { Snippet } from "../result";
@@ -31,19 +32,38 @@ export function ownFields(find: Find): Field[] {
   return fields;
 }
 
+/** A comment, or a file's name, which has no `sentAt`. */
+interface Attached {
+  id: string;
+  findId: string;
+  text: string | null;
+  sentAt: number | null;
+}
+
 /** File names, then comments from the newest, by find id. The order is the same on every side. */
 export async function attachedFields(
   db: Db,
   findIds: readonly string[],
-): Promise<Map<string | null, Field[]>> {
-  const files = await liveRecords(db, "files", "findId", findIds);
-  const comments = await liveRecords(db, "messages", "findId", findIds);
-  files.sort((a, b) => (a.id < b.id ? -1 : 1));
-  comments.sort((a, b) => b.sentAt - a.sentAt || (a.id < b.id ? -1 : 1));
-  const fields: (Field & { findId: string | null })[] = [
-    ...files.map(({ findId, name }) => ({ findId, name: "fileName" as const, text: name ?? "" })),
-    ...comments.map(({ findId, text }) => ({ findId, name: "comments" as const, text })),
-  ];
+): Promise<Map<string, Field[]>> {
+  const rows: Attached[] = [];
+  for (const chunk of inChunks(findIds, ROWS_PER_STATEMENT)) {
+    const files = db
+      .selectFrom("files")
+      .select(["id", "findId", "name as text", sql<number | null>`null`.as("sentAt")])
+      .where("findId", "in", chunk);
+    const comments = db
+      .selectFrom("messages")
+      .select(["id", "findId", "text", "sentAt"])
+      .where("findId", "in", chunk);
+    const both = files.$castTo<Attached>().unionAll(comments.$castTo<Attached>());
+    for (const row of await both.execute()) rows.push(row);
+  }
+  const newness = ({ sentAt }: Attached): number => sentAt ?? Number.MAX_SAFE_INTEGER;
+  const fields = rows
+    .sort((a, b) => newness(b) - newness(a) || (a.id < b.id ? -1 : 1))
+    .map(({ findId, text, sentAt }): Field & { findId: string } => {
+      return { findId, name: sentAt === null ? "fileName" : "comments", text: text ?? "" };
+    });
   return groupBy(fields, (field) => field.findId);
 }
 
