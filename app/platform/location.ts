@@ -29,7 +29,7 @@ function fixInTime(): Promise<Position | null> {
 export async function askForLocation(): Promise<void> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (granted) return;
-  throw new Refusal("location_denied", "Finds may not use your location. Allow it in settings.");
+  throw new Refusal("permission", "Finds may not use your location. Allow it in settings.");
 }
 
 /** For when the person asks for their position. */

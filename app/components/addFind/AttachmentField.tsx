@@ -6,10 +6,9 @@ import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Picture } from "@/components/finds/FindPicture";
-import { Banner } from "@/components/ui/Banner";
+import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { errorMessage } from "@/components/ui/errorMessage";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { attach, captureWithCamera, pickFile, pickFromGallery } from "@/platform/pickers";
@@ -56,7 +55,6 @@ export function AttachmentField({ form, attachment, onChange }: AttachmentFieldP
   }
 
   const media = type === "photo" ? "images" : type === "video" && "videos";
-  const fault = error ? errorMessage(error) : fieldState.error?.message;
   return (
     <View style={{ gap: space.sm }}>
       {type === "audio" && <RecordButton onPick={choose} />}
@@ -83,12 +81,9 @@ export function AttachmentField({ form, attachment, onChange }: AttachmentFieldP
           onPress={() => choose(() => pickFile(type === "audio" ? "audio/*" : undefined))}
         />
       )}
-      {fault && (
-        <Banner
-          tone="danger"
-          message={fault}
-          detail={fault === "File too large" ? "A file can have up to 100 MB." : undefined}
-        />
+      <ErrorBanner error={error} />
+      {!error && fieldState.error?.message && (
+        <Banner tone="danger" message={fieldState.error.message} />
       )}
     </View>
   );

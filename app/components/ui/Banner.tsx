@@ -1,6 +1,7 @@
 import { radius, space } from "@finds/core/look/tokens";
+import { Refusal } from "@finds/core/refusal";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Linking, Platform, StyleSheet, View } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useTheme } from "@/context/theme";
 import { Button } from "./Button";
@@ -61,8 +62,13 @@ export function Banner({
 export function ErrorBanner(props: { error: unknown; onRetry?: () => void }): ReactNode {
   const { error, onRetry } = props;
   if (!error) return null;
-  const action = onRetry && { label: "Try again", onPress: onRetry };
-  return <Banner tone="danger" message={errorMessage(error)} action={action} />;
+  const code = error instanceof Refusal && error.code;
+  const action =
+    code === "permission" && Platform.OS !== "web"
+      ? { label: "Settings", onPress: () => void Linking.openSettings() }
+      : onRetry && { label: "Try again", onPress: onRetry };
+  const detail = code === "file_too_large" ? "A file can have up to 100 MB." : undefined;
+  return <Banner tone="danger" message={errorMessage(error)} detail={detail} action={action} />;
 }
 
 const styles = StyleSheet.create({
