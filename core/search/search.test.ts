@@ -3,6 +3,7 @@ import { tombstoneOf } from "../records/tables";
 import type { Change, TableName } from "../records/types";
 import { BLOCK_SIZE } from "./columns/findSet";
 import { tidySearchIndex } from "./indexer";
+import { countFindsByCollection } from "./search";
 import { allPages } from "./testing/allPages";
 import { bruteForce } from "./testing/bruteForce";
 import { Dice } from "./testing/dice";
@@ -92,4 +93,16 @@ test("groups of several blocks answer as brute force does", async () => {
     }
     await expectBruteForceAnswers(dice, shelf, 30);
   }
+});
+
+test("a group's collections are all counted, past the hundred that a facet lists", async () => {
+  const shelf = await Shelf.open();
+  const [find] = await shelf.putFinds([{}, {}]);
+  const expected: Record<string, number> = { unsorted: 1 };
+  for (let count = 0; count < 120; count++) {
+    const { id: collectionId } = await shelf.put("collections", {});
+    await shelf.put("findCollections", { findId: find?.id, collectionId });
+    expected[collectionId] = 1;
+  }
+  expect(await countFindsByCollection(shelf.db, shelf.ana, shelf.groupId)).toEqual(expected);
 });

@@ -1,5 +1,6 @@
 import type { Db } from "../db/schema";
 import { parseOrRefuse } from "../refusal";
+import { countByCollection } from "./collections";
 import { ColumnMemory } from "./columns/memory";
 import { parseCursor, printCursor } from "./cursor";
 import { facetsOf } from "./facets";
@@ -54,13 +55,33 @@ async function answer(library: Library, asked: SearchQuery): Promise<SearchResul
   return result;
 }
 
+function inLibrary<Result>(
+  db: Db,
+  userId: string,
+  read: (library: Library) => Promise<Result>,
+): Promise<Result> {
+  const memory = memories.get(db) ?? new ColumnMemory();
+  memories.set(db, memory);
+  const run = async (held: Db): Promise<Result> => read(await Library.open(held, memory, userId));
+  // Holding the one connection keeps writes from landing between this search's reads.
+  return db.isTransaction ? run(db) : db.connection().execute(run);
+}
+
 /** Searches the groups that the person is a member of. Throws a refusal that names a bad field. */
 export async function search(db: Db, userId: string, query: SearchQuery): Promise<SearchResult> {
   const valid = parseOrRefuse(searchQuerySchema, query);
-  const memory = memories.get(db) ?? new ColumnMemory();
-  memories.set(db, memory);
-  const run = async (held: Db): Promise<SearchResult> =>
-    answer(await Library.open(held, memory, userId), valid);
-  // Holding the one connection keeps writes from landing between this search's reads.
-  return db.isTransaction ? run(db) : db.connection().execute(run);
+  return inLibrary(db, userId, (library) => answer(library, valid));
+}
+
+/** A group's whole `collectionIds` facet, which a search cuts to its largest values. */
+export function countFindsByCollection(
+  db: Db,
+  userId: string,
+  groupId: string,
+): Promise<Record<string, number>> {
+  return inLibrary(db, userId, async (library) => {
+    const query = { groupIds: [groupId] };
+    const scope = library.scopeOf(query);
+    return Object.fromEntries(await countByCollection(scope, await matchingFinds(scope, query)));
+  });
 }

@@ -20,9 +20,13 @@ interface CollectionLinksProps {
   parent?: CollectionNode;
 }
 
+/** Drawing hundreds of rows at once would hold up opening the group. */
+const FIRST_ROWS = 40;
+
 export function CollectionLinks({ groupId, tree, parent }: CollectionLinksProps): ReactNode {
   const counts = useFindCounts(groupId);
   const [isAdding, setAdding] = useState(false);
+  const [rows, setRows] = useState(FIRST_ROWS);
   const nodes = parent?.children ?? [...tree.values()];
   const countIn = (id: string): string | undefined => counts && countOfFinds(counts[id] ?? 0);
 
@@ -30,7 +34,7 @@ export function CollectionLinks({ groupId, tree, parent }: CollectionLinksProps)
     <View style={{ gap: space.xs }}>
       {(!parent || nodes.length > 0) && (
         <Card padding="rows" style={{ paddingRight: space.xs }}>
-          {nodes.map((node) => (
+          {nodes.slice(0, rows).map((node) => (
             <CollectionRow
               key={node.collection.id}
               title={node.collection.name}
@@ -40,6 +44,13 @@ export function CollectionLinks({ groupId, tree, parent }: CollectionLinksProps)
               trailing={<CollectionMenu node={node} tree={tree} />}
             />
           ))}
+          {nodes.length > rows && (
+            <CollectionRow
+              icon="chevron-down"
+              title={`Show ${nodes.length - rows} more`}
+              onPress={() => setRows(Infinity)}
+            />
+          )}
           {!parent && (
             <CollectionRow
               icon="file-tray-outline"

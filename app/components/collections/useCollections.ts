@@ -1,6 +1,7 @@
 import { collectionTree } from "@finds/core/collections/tree";
 import type { CollectionNode } from "@finds/core/collections/tree";
-import { countFindsByCollection, readCollections } from "@finds/core/device/reads/collections";
+import { readCollections } from "@finds/core/device/reads/collections";
+import { countFindsByCollection } from "@finds/core/search/search";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
@@ -16,7 +17,7 @@ export function useCollectionTree(groupId: string): UseQueryResult<Tree> {
 export function useFindCounts(groupId: string): Record<string, number> | undefined {
   const topics = ["collections", "findCollections", "finds"] as const;
   return useLocalQuery(["findCounts", groupId], topics, (store) =>
-    countFindsByCollection(store, groupId),
+    countFindsByCollection(store.db, store.userId, groupId),
   ).data;
 }
 
