@@ -31,9 +31,10 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   tile: {
     flexGrow: 1,
-    flexBasis: "28%",
+    minWidth: "28%",
     alignItems: "center",
     gap: space.sm,
     paddingVertical: space.lg,
+    paddingHorizontal: space.sm,
   },
 });

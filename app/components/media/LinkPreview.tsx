@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
   hint: { paddingHorizontal: space.lg, paddingTop: space.sm },
   actions: {
     flexDirection: "row",
+    flexWrap: "wrap",
     justifyContent: "space-between",
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   filled: { minHeight: 48, paddingHorizontal: space.lg },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -70,7 +70,12 @@ function Header({ title, subtitle, variant, actions, onBack = goBack }: ScreenPr
       {!isTab && <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />}
       <View style={styles.fill}>
         {title ? (
-          <Text role="heading" variant={isTab ? "screenTitle" : "heading"} numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={isTab ? "screenTitle" : "heading"}
+            maxFontSizeMultiplier={isTab ? 1.2 : 2}
+            numberOfLines={1}
+          >
             {title}
           </Text>
         ) : null}
