@@ -7,7 +7,7 @@ import { countPending } from "@finds/core/device/outbox";
 import type { Find } from "@finds/core/records/types";
 import { memoryConnection } from "@finds/core/testing/memoryDatabase";
 import { scratchFolder } from "../cli/testing/findsProcess";
-import { allRecords, titlesOn } from "../sync/testing/sharedGroup";
+import { allRecords, titlesOn } from "../sync/testing/testGroup";
 import { joinGroup, openTestDevice, syncAll } from "../sync/testing/testDevice";
 import type { DeviceOptions, TestDevice } from "../sync/testing/testDevice";
 import { startTestServer } from "../testing/testServer";

@@ -5,7 +5,7 @@ import { countPending } from "@finds/core/device/outbox";
 import { search } from "@finds/core/search/search";
 import { sql } from "kysely";
 import { scratchFolder } from "../cli/testing/findsProcess";
-import { sharedGroup, titlesOn } from "../sync/testing/sharedGroup";
+import { testGroup, titlesOn } from "../sync/testing/testGroup";
 import { syncAll } from "../sync/testing/testDevice";
 import type { TestDevice } from "../sync/testing/testDevice";
 import { groupOf } from "../testing/records";
@@ -22,7 +22,7 @@ const saveLarge = ({ store }: TestDevice, groupId: string): Promise<unknown> =>
   createFind(store, { groupId, fields: { type: "link", title: "Large", note: "旅".repeat(9999) } });
 
 test("a full device refuses a save whole, and takes it once there is room", async () => {
-  await using group = await sharedGroup();
+  await using group = await testGroup();
   const { ana, groupId } = group;
   const found = async (): Promise<number> =>
     (await search(ana.store.db, ana.store.userId, { text: "large" })).total;
@@ -42,7 +42,7 @@ test.each([
   ["server", "The server's disk is full"],
   ["receiving device", "This device is out of space"],
 ])("a full %s says so, and the find arrives later", async (which, message) => {
-  await using group = await sharedGroup();
+  await using group = await testGroup();
   const { ana, ben, server } = group;
   const db = which === "server" ? server.parts.db : ben.store.db;
   await saveLarge(ana, group.groupId);

@@ -11,7 +11,7 @@ import { markChatRead, sendMessage } from "@finds/core/device/actions/messages";
 import { TABLE_NAMES } from "@finds/core/records/tables";
 import { version } from "../../package.json";
 import { databasePath } from "../db/open";
-import { allRecords } from "../sync/testing/sharedGroup";
+import { allRecords } from "../sync/testing/testGroup";
 import { joinGroup, openTestDevice, syncAll } from "../sync/testing/testDevice";
 import { startTestServer } from "../testing/testServer";
 

@@ -9,7 +9,7 @@ import { search } from "@finds/core/search/search";
 import { version } from "../../package.json";
 import { scratchFolder } from "../cli/testing/findsProcess";
 import { databasePath } from "../db/open";
-import { allRecords } from "../sync/testing/sharedGroup";
+import { allRecords } from "../sync/testing/testGroup";
 import { openTestDevice, withoutTimers } from "../sync/testing/testDevice";
 import { startTestServer } from "../testing/testServer";
 

@@ -1,10 +1,10 @@
 import { expect, test } from "bun:test";
 import { createCollection } from "@finds/core/device/actions/collections";
 import { createFind, deleteFind } from "@finds/core/device/actions/finds";
-import { sharedGroup } from "../sync/testing/sharedGroup";
+import { testGroup } from "../sync/testing/testGroup";
 
 test("lists a member's groups with their collections as an outline", async () => {
-  await using group = await sharedGroup();
+  await using group = await testGroup();
   const { server, groupId, ana } = group;
   const stay = await createCollection(ana.store, { groupId, name: "Stay", parentId: null });
   const eat = await createCollection(ana.store, { groupId, name: "Eat", parentId: null });
@@ -21,7 +21,7 @@ test("lists a member's groups with their collections as an outline", async () =>
 });
 
 test("tells members, and only them, that a page is saved", async () => {
-  await using group = await sharedGroup();
+  await using group = await testGroup();
   const { server, groupId, ana } = group;
   const url = "https://www.shop.example/lamp?size=2&utm_source=mail";
   const find = await createFind(ana.store, {

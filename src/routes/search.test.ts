@@ -26,7 +26,7 @@ import {
 } from "@finds/core/search/testing/generators";
 import { snapshotOf } from "@finds/core/search/testing/snapshot";
 import { manualClock } from "@finds/core/testing/manualClock";
-import { allRecords, sharedGroup } from "../sync/testing/sharedGroup";
+import { allRecords, testGroup } from "../sync/testing/testGroup";
 import { joinGroup, openTestDevice, syncAll, withoutTimers } from "../sync/testing/testDevice";
 import type { TestDevice } from "../sync/testing/testDevice";
 import { createTestApp } from "../testing/testServer";
@@ -108,7 +108,7 @@ test.each([1, 2, 3])("the device, the server and brute force agree (seed %d)", a
 });
 
 test("the next search reflects each kind of change, on the device and the server", async () => {
-  await using world = await sharedGroup();
+  await using world = await testGroup();
   const { ana, ben, groupId } = world;
   const { store } = ana;
   const collection = async (name: string): Promise<string> =>
@@ -144,7 +144,7 @@ test("the next search reflects each kind of change, on the device and the server
 });
 
 test("nothing in another group changes any part of an answer", async () => {
-  await using world = await sharedGroup();
+  await using world = await testGroup();
   const { ana, ben, server } = world;
   await world.save(ana, "Lamp");
   const { id: groupId } = await createGroup(ben.store, "Ana's present");
@@ -188,7 +188,7 @@ test("nothing in another group changes any part of an answer", async () => {
 });
 
 test("a malformed query gets a 400 that names the field", async () => {
-  await using world = await sharedGroup();
+  await using world = await testGroup();
   const person = await world.server.signIn("Ana");
   const malformed: Record<string, unknown> = {
     text: "a".repeat(501),

@@ -13,7 +13,7 @@ import { TABLE_NAMES } from "@finds/core/records/tables";
 import type { Change } from "@finds/core/records/types";
 import * as fc from "fast-check";
 import { decodeCursor, encodeCursor } from "./cursor";
-import { allRecords, sharedGroup, titlesOn } from "./testing/sharedGroup";
+import { allRecords, testGroup, titlesOn } from "./testing/testGroup";
 import { joinGroup, offline, online, syncAll } from "./testing/testDevice";
 import type { TestDevice } from "./testing/testDevice";
 
@@ -30,7 +30,7 @@ async function pushOne({ api }: TestDevice, table: string, record: object): Prom
 
 describe("losing a group", () => {
   test("a removed member's device is purged, and says how much was unsent", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     await group.save(ana, "Shared");
     await syncAll(ana, ben);
@@ -49,7 +49,7 @@ describe("losing a group", () => {
   });
 
   test("leaving sends what was unsent first, and needs no notice", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     await group.save(ben, "Parting gift");
     await leaveGroup(ben.store, groupId);
@@ -60,7 +60,7 @@ describe("losing a group", () => {
   });
 
   test("a deleted group leaves every device and the server, also if the reply is lost", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     await group.save(ben, "Gone");
     await syncAll(ben, ana);
@@ -82,7 +82,7 @@ describe("what a push may not do", () => {
     ["foundById", crypto.randomUUID()],
     ["groupId", crypto.randomUUID()],
   ])("change a find's %s", async (field, value) => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const find = await group.save(group.ana, "Fixed");
     await group.ana.sync();
     const record = { ...find, [field]: value, updatedAt: find.updatedAt + 1 };
@@ -94,7 +94,7 @@ describe("what a push may not do", () => {
   });
 
   test("edit another member's find, which the device refuses too", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const find = await group.save(group.ana, "Ana's");
     await syncAll(group.ana, group.ben);
     const edit = editFind(group.ben.store, find.id, { title: "Ben's" });
@@ -107,7 +107,7 @@ describe("what a push may not do", () => {
   });
 
   test("say where another member stood", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const find = await group.save(group.ben, "Ben's");
     await group.ben.sync();
     const edit = {
@@ -123,7 +123,7 @@ describe("what a push may not do", () => {
   });
 
   test("file a find into another group's collection", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, groupId } = group;
     const other = await createGroup(ana.store, "Other");
     const elsewhere = await createCollection(ana.store, {
@@ -146,7 +146,7 @@ describe("what a push may not do", () => {
   });
 
   test("take over a membership or a person's stream by reusing its id for a group", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben } = group;
     const memberships = await allRecords(ben.store.db, "memberships");
     const target = memberships.find((membership) => membership.role === "member");
@@ -173,7 +173,7 @@ describe("what a push may not do", () => {
     ],
     [{ lat: 38.7 }, "lng: A position needs both latitude and longitude"],
   ])("store %j", async (fields, message) => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const find = await group.save(group.ana, "Valid");
     expect(await pushOne(group.ana, "finds", { ...find, ...fields })).toEqual({
       status: "rejected",
@@ -183,7 +183,7 @@ describe("what a push may not do", () => {
   });
 
   test("leave text untidy: both sides store the same clean find", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const fields = {
       type: "product" as const,
@@ -220,7 +220,7 @@ describe("cursors", () => {
   });
 
   test("of any other shape are read or refused by name, never a fault", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { cursor } = await group.ana.api.pull(undefined);
     const tail = fc.string({ unit: fc.constantFrom("_", ".", "1", "zzzzzzzzz", "-", "é", " ") });
     const answered = fc.property(fc.constantFrom("", cursor), tail, async (start, end) => {

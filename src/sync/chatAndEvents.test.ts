@@ -6,8 +6,8 @@ import { removeMember } from "@finds/core/device/actions/groups";
 import { markChatRead, sendMessage } from "@finds/core/device/actions/messages";
 import { listEvents, readEvent } from "@finds/core/device/reads/events";
 import { firstUnreadSeq, readThread } from "@finds/core/device/reads/messages";
-import { sharedGroup } from "./testing/sharedGroup";
-import type { SharedGroup } from "./testing/sharedGroup";
+import { testGroup } from "./testing/testGroup";
+import type { TestGroup } from "./testing/testGroup";
 import { syncAll } from "./testing/testDevice";
 import type { TestDevice } from "./testing/testDevice";
 
@@ -15,7 +15,7 @@ const HOUR = 3_600_000;
 
 describe("reading a chat", () => {
   async function say(
-    { groupId }: SharedGroup,
+    { groupId }: TestGroup,
     { store }: TestDevice,
     ...texts: string[]
   ): Promise<void> {
@@ -23,7 +23,7 @@ describe("reading a chat", () => {
   }
 
   async function shown(
-    { groupId }: SharedGroup,
+    { groupId }: TestGroup,
     { store }: TestDevice,
     count = 50,
   ): Promise<string[]> {
@@ -32,7 +32,7 @@ describe("reading a chat", () => {
   }
 
   test("unsent messages come last as typed, then every device has the server's order", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, clock } = group;
     await say(group, ben, "1", "2", "3", "4");
     clock.advance(HOUR);
@@ -49,7 +49,7 @@ describe("reading a chat", () => {
   });
 
   test("a page holds the newest messages and no comments", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, groupId } = group;
     const { id: findId } = await group.save(ana, "Hotel");
     await say(group, ana, "a", "b", "c");
@@ -65,7 +65,7 @@ describe("reading a chat", () => {
   });
 
   test("a member may delete their own messages, and the owner anyone's", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     await say(group, ana, "from Ana");
     await say(group, ben, "from Ben");
@@ -77,7 +77,7 @@ describe("reading a chat", () => {
   });
 
   test("what one device has shown is read on the person's others", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const laptop = await group.deviceOf("Ben");
     await say(group, ana, "Hello");
@@ -92,7 +92,7 @@ describe("reading a chat", () => {
   });
 
   test("half-typed text outlives a restart, but not the group", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const chat = { groupId, findId: null };
     await keepUnsentText(ben.store, chat, "What about");
@@ -107,7 +107,7 @@ describe("reading a chat", () => {
 
 describe("reading events", () => {
   function plan(
-    { ana, groupId, clock }: SharedGroup,
+    { ana, groupId, clock }: TestGroup,
     title: string,
     inHours: number,
   ): Promise<{ id: string }> {
@@ -116,7 +116,7 @@ describe("reading events", () => {
   }
 
   test("upcoming ones come soonest first, then past ones latest first", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     for (const hours of [48, -72, -1, 24, -24]) await plan(group, `${hours}`, hours);
     const listed = async (count: number): Promise<unknown> => {
       const { upcoming, past, hasMore } = await listEvents(group.ana.store, group.groupId, count);
@@ -131,7 +131,7 @@ describe("reading events", () => {
   });
 
   test("a member counts once, by their latest answer, and only while a member", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, clock, groupId } = group;
     const laptop = await group.deviceOf("Ben");
     const { id } = await plan(group, "Fado", 24);
@@ -151,7 +151,7 @@ describe("reading events", () => {
   });
 
   test("a find attached by two people shows once, and goes when it is deleted", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben } = group;
     const { id } = await plan(group, "Fado", 24);
     const find = await group.save(ana, "Tavern");

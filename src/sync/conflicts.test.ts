@@ -10,7 +10,7 @@ import { answerEvent, createEvent, latestAnswers } from "@finds/core/device/acti
 import { deleteFind, editFind, toggleReaction } from "@finds/core/device/actions/finds";
 import { sendMessage } from "@finds/core/device/actions/messages";
 import { listNotices } from "@finds/core/device/notices";
-import { allRecords, sharedGroup, titlesOn } from "./testing/sharedGroup";
+import { allRecords, testGroup, titlesOn } from "./testing/testGroup";
 import { syncAll } from "./testing/testDevice";
 import type { TestDevice } from "./testing/testDevice";
 
@@ -39,7 +39,7 @@ async function pathsOn({ store }: TestDevice): Promise<string[]> {
 
 describe("two edits of one record", () => {
   test.each(["earlier", "later"])("the later wins when the %s is pushed first", async (first) => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben } = group;
     const find = await group.save(ben, "Original");
     await syncAll(ben, ana);
@@ -52,7 +52,7 @@ describe("two edits of one record", () => {
   });
 
   test("on a tie the stored one stays", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben } = group;
     const find = await group.save(ben, "Original");
     await syncAll(ben, ana);
@@ -63,7 +63,7 @@ describe("two edits of one record", () => {
   });
 
   test("a delete beats a later edit, and erases the find with all that hangs on it", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const find = await group.save(ben, "Secret title", await nest(ben, groupId, "Stay"));
     await sendMessage(ben.store, { groupId, findId: find.id, text: "Secret comment" });
@@ -81,7 +81,7 @@ describe("two edits of one record", () => {
   });
 
   test("a clock a year ahead doesn't beat a later edit, even when its push is replayed", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben } = group;
     const find = await group.save(ben, "Original");
     await ben.sync();
@@ -98,7 +98,7 @@ describe("two edits of one record", () => {
   });
 
   test.each([YEAR, -YEAR])("a device %d ms off stamps by the server's time", async (skew) => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const skewed = await group.deviceOf("Ana", skew);
     await skewed.sync();
     await skewed.restart();
@@ -107,7 +107,7 @@ describe("two edits of one record", () => {
   });
 
   test("react, undo, react offline leaves one reaction", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const find = await group.save(group.ana, "Lamp");
     for (const emoji of ["👍", "👍🏽", "👍"]) await toggleReaction(group.ana.store, find.id, emoji);
     await syncAll(group.ana, group.ben);
@@ -115,7 +115,7 @@ describe("two edits of one record", () => {
   });
 
   test("of two devices' answers to an event, the latest counts", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, groupId } = group;
     const tablet = await group.deviceOf("Ana");
     const event = await createEvent(ana.store, groupId, { title: "Fado", startAt: 1, endAt: 1 });
@@ -129,7 +129,7 @@ describe("two edits of one record", () => {
   });
 
   test("a comment on a deleted find is handed back, and doesn't block the queue", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const find = await group.save(ana, "Doomed");
     await syncAll(ana, ben);
@@ -151,7 +151,7 @@ describe("two edits of one record", () => {
 
 describe("collections", () => {
   test("a sixth level is refused on the device, made or moved", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, groupId } = group;
     const [, , , fourth = "", fifth = ""] = await nest(ana, groupId, "1/2/3/4/5");
     const [pair = ""] = await nest(ana, groupId, "A/B");
@@ -161,7 +161,7 @@ describe("collections", () => {
   });
 
   test("of two offline moves that make a loop, the later is refused", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const [[x = ""], [y = ""]] = [
       await nest(ana, groupId, "X/Inner"),
@@ -179,7 +179,7 @@ describe("collections", () => {
   });
 
   test("one made under a deleted parent goes to the nearest live one, and finds stay", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const [, stay = "", hotels = ""] = await nest(ana, groupId, "Trip/Stay/Hotels");
     await group.save(ana, "Filed before", [hotels]);
@@ -194,7 +194,7 @@ describe("collections", () => {
   });
 
   test("one made under a parent that has sunk to the last level goes beside it", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const [, , , fourth = ""] = await nest(ana, groupId, "1/2/3/4");
     const [sinking = ""] = await nest(ana, groupId, "P");

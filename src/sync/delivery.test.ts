@@ -4,7 +4,7 @@ import { createGroup, renameGroup, renameSelf } from "@finds/core/device/actions
 import { markChatRead, sendMessage } from "@finds/core/device/actions/messages";
 import { countPending } from "@finds/core/device/outbox";
 import { pullPage } from "@finds/core/sync/pull";
-import { allRecords, sharedGroup, titlesOn } from "./testing/sharedGroup";
+import { allRecords, testGroup, titlesOn } from "./testing/testGroup";
 import { joinGroup, offline, online, syncAll } from "./testing/testDevice";
 import type { Link, TestDevice } from "./testing/testDevice";
 
@@ -27,7 +27,7 @@ const losingReplyTo =
 
 describe("everything arrives", () => {
   test("a find saved before another device's pull and pushed after it", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     await group.save(group.ana, "Saved at 10:00");
     group.clock.advance(5 * MINUTE);
     await group.ben.sync();
@@ -37,7 +37,7 @@ describe("everything arrives", () => {
   });
 
   test("5,000 records with one timestamp, across pages, with progress", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const progress: (number | null)[] = [];
     group.ben.syncer.statusChanged.subscribe((status) => progress.push(status.progress));
     await saveMany(group.ana, group.groupId, 5000);
@@ -49,7 +49,7 @@ describe("everything arrives", () => {
   });
 
   test("large records, in pages of about a megabyte", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     await ana.store.write(async (draft) => {
       const fields = { type: "link", title: "Essay", note: "x".repeat(10_000) } as const;
@@ -69,7 +69,7 @@ describe("everything arrives", () => {
   });
 
   test("a group's old finds and people, on joining after a sync", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     await group.save(group.ben, "Old find");
     await group.ben.sync();
     const cleo = await group.deviceOf("Cleo");
@@ -81,7 +81,7 @@ describe("everything arrives", () => {
   });
 
   test("the group itself on the first page, even if it was renamed last", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     await saveMany(group.ana, group.groupId, 1100);
     await renameGroup(group.ana.store, group.groupId, "Porto trip");
     await group.ana.sync();
@@ -91,7 +91,7 @@ describe("everything arrives", () => {
   });
 
   test("a new name, in every group and on a device with no group", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const [phone, tablet] = [await group.deviceOf("Cleo"), await group.deviceOf("Cleo")];
     await renameSelf(phone.store, "Cléo");
     await renameSelf(group.ben.store, "Benjamin");
@@ -102,7 +102,7 @@ describe("everything arrives", () => {
   });
 
   test("a read marker, on its owner's devices only", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const tablet = await group.deviceOf("Ben");
     await markChatRead(group.ben.store, group.groupId, 2);
     await syncAll(group.ben, tablet, group.ana);
@@ -113,7 +113,7 @@ describe("everything arrives", () => {
 
 describe("a bad network", () => {
   test("an edit made during a slow pull stays, and is still pending", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana } = group;
     const find = await group.save(ana, "First");
     await ana.sync();
@@ -133,7 +133,7 @@ describe("a bad network", () => {
   });
 
   test("an acknowledgement clears only the version that was sent", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana } = group;
     const find = await group.save(ana, "First");
     ana.link = async (_url, deliver) => {
@@ -147,7 +147,7 @@ describe("a bad network", () => {
   });
 
   test("the echo of a create doesn't bring back a deleted find", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana } = group;
     const find = await group.save(ana, "Short-lived");
     ana.link = losingReplyTo("/sync/pull");
@@ -161,7 +161,7 @@ describe("a bad network", () => {
   });
 
   test("a lost reply to a push makes no duplicate", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const find = await group.save(ana, "Once");
     await toggleReaction(ana.store, find.id, "👍");
@@ -179,7 +179,7 @@ describe("a bad network", () => {
   });
 
   test("a lost reply to a refresh signs no one out", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana } = group;
     const before = await ana.sessions.read();
     group.clock.advance((before?.refreshAt ?? 0) - group.clock.now());
@@ -198,7 +198,7 @@ describe("a bad network", () => {
     [200, '{"portal":true}', "application/json"],
     [502, "", "text/plain"],
   ])("a portal's %d %s counts as offline and clears nothing", async (status, body, type) => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana } = group;
     await group.save(ana, "Kept");
     ana.link = async () => new Response(body, { status, headers: { "content-type": type } });
@@ -211,7 +211,7 @@ describe("a bad network", () => {
   });
 
   test("10,000 finds and 200 pending writes survive a restart offline", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana } = group;
     await saveMany(ana, group.groupId, 10_000);
     await ana.sync();
@@ -225,7 +225,7 @@ describe("a bad network", () => {
   });
 
   test("a dead session signs out and keeps the queue", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana } = group;
     let signOuts = 0;
     ana.api.signedOut.subscribe(() => signOuts++);
@@ -240,7 +240,7 @@ describe("a bad network", () => {
   });
 
   test("a queue is never sent with another account's session", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben } = group;
     await ana.api.call(`/devices/${(await ana.sessions.read())?.deviceId}`, { method: "DELETE" });
     await ana.sessions.write(await ben.sessions.read());

@@ -4,7 +4,7 @@ import { deleteMessage, sendMessage } from "@finds/core/device/actions/messages"
 import { listNotices } from "@finds/core/device/notices";
 import { countPending, unsentStates } from "@finds/core/device/outbox";
 import { MESSAGE_ATTEMPTS, pushQueued } from "@finds/core/sync/push";
-import { allRecords, sharedGroup } from "./testing/sharedGroup";
+import { allRecords, testGroup } from "./testing/testGroup";
 import { online, syncAll } from "./testing/testDevice";
 import type { TestDevice } from "./testing/testDevice";
 
@@ -22,7 +22,7 @@ async function failToSend(device: TestDevice, id: string, arrives: boolean): Pro
 
 describe("a failed message doesn't stay pending for good", () => {
   test("when its find is deleted, its text is handed back", async () => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const find = await group.save(ana, "Tram 28");
     await syncAll(ana, ben);
@@ -36,7 +36,7 @@ describe("a failed message doesn't stay pending for good", () => {
   });
 
   test.each(["kept", "deleted"])("when it did arrive, and was %s", async (fate) => {
-    await using group = await sharedGroup();
+    await using group = await testGroup();
     const { ana, ben, groupId } = group;
     const message = await sendMessage(ben.store, { groupId, findId: null, text: "Hello" });
     await failToSend(ben, message.id, true);

@@ -6,15 +6,15 @@ import type { FindFormValues } from "@finds/core/finds/form";
 import { reviseFind, saveFinds } from "@finds/core/finds/save";
 import { LocalFiles } from "@finds/core/uploads/localFiles";
 import { memoryShelf } from "./testing/memoryShelf";
-import { allRecords, sharedGroup } from "./testing/sharedGroup";
-import type { SharedGroup } from "./testing/sharedGroup";
+import { allRecords, testGroup } from "./testing/testGroup";
+import type { TestGroup } from "./testing/testGroup";
 import { offline, syncAll } from "./testing/testDevice";
 import type { Link } from "./testing/testDevice";
 
 const LAMP = { title: "Arc lamp", brand: "Acme", priceMinor: 4000, currency: "EUR" };
 const withShop: Link = async (url, deliver) =>
   url.includes("/meta") ? Response.json(LAMP) : deliver();
-let group: SharedGroup;
+let group: TestGroup;
 
 /** Ben saves, so that Ana, the owner, may edit too. */
 async function saveLink(typed: Partial<FindFormValues> = {}): Promise<string> {
@@ -35,7 +35,7 @@ async function reconnect(): Promise<unknown> {
   return (await allRecords(ana.store.db, "finds"))[0];
 }
 
-beforeEach(async () => void (group = await sharedGroup()));
+beforeEach(async () => void (group = await testGroup()));
 afterEach(() => group.server.stop());
 
 test("a link saved offline fills in on reconnect, also when its title was cut", async () => {

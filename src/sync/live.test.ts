@@ -11,7 +11,7 @@ import { startLiveSync } from "@finds/core/sync/liveSync";
 import { Syncer } from "@finds/core/sync/syncer";
 import { manualClock } from "@finds/core/testing/manualClock";
 import { startTestServer } from "../testing/testServer";
-import { allRecords, sharedGroup, titlesOn } from "./testing/sharedGroup";
+import { allRecords, testGroup, titlesOn } from "./testing/testGroup";
 import { offline, online, openTestDevice } from "./testing/testDevice";
 import type { TestDevice } from "./testing/testDevice";
 
@@ -110,7 +110,7 @@ test("a request that hangs on a lost network doesn't hold up the next sync", asy
 });
 
 test("a message fails after three attempts while connected, not offline, and can be retried", async () => {
-  await using group = await sharedGroup();
+  await using group = await testGroup();
   const { ana, ben, groupId } = group;
   const { id } = await sendMessage(ana.store, { groupId, findId: null, text: "Hello" });
   const stateAfter = async (attempts: number): Promise<string | undefined> => {

@@ -10,13 +10,13 @@ import { STALL_MS } from "@finds/core/uploads/transfer";
 import { UploadQueue } from "@finds/core/uploads/uploadQueue";
 import { attachmentOf, memoryShelf } from "./testing/memoryShelf";
 import type { MemoryShelf } from "./testing/memoryShelf";
-import { allRecords, sharedGroup } from "./testing/sharedGroup";
-import type { SharedGroup } from "./testing/sharedGroup";
+import { allRecords, testGroup } from "./testing/testGroup";
+import type { TestGroup } from "./testing/testGroup";
 import { offline, online, openTestDevice, syncAll } from "./testing/testDevice";
 import type { Link, TestDevice } from "./testing/testDevice";
 
 const MINUTE = 60_000;
-let group: SharedGroup;
+let group: TestGroup;
 let ana: TestDevice;
 let shelf: MemoryShelf;
 let files: LocalFiles;
@@ -52,7 +52,7 @@ const diskFull: Link = async () =>
   Response.json({ error: { code: "storage_full", message: "Full" } }, { status: 507 });
 
 beforeEach(async () => {
-  group = await sharedGroup();
+  group = await testGroup();
   ana = await openTestDevice(group.server, await group.server.signIn("Ana"), {
     clock: group.clock,
   });

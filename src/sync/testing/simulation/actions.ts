@@ -27,7 +27,7 @@ import { fieldOf } from "@finds/core/records/tables";
 import { RSVP_ANSWERS } from "@finds/core/records/schemas";
 import type { Change, Records, TableName } from "@finds/core/records/types";
 import { Refusal } from "@finds/core/refusal";
-import { allRecords } from "../sharedGroup";
+import { allRecords } from "../testGroup";
 import type { World } from "./world";
 
 export const WORDS = ["sofa", "hotel", "tram", "lamp", "Belém"];

@@ -1,6 +1,6 @@
 import { Refusal } from "@finds/core/refusal";
 import * as fc from "fast-check";
-import { allRecords } from "../sharedGroup";
+import { allRecords } from "../testGroup";
 import { offline, online } from "../testDevice";
 import { chooser, CONTENT_ACTIONS, MEMBERSHIP_ACTIONS } from "./actions";
 import { DEVICES } from "./world";

@@ -9,7 +9,7 @@ import type { Change } from "@finds/core/records/types";
 import { UNSORTED } from "@finds/core/search/query";
 import type { SearchQuery } from "@finds/core/search/query";
 import { search } from "@finds/core/search/search";
-import { allRecords } from "../sharedGroup";
+import { allRecords } from "../testGroup";
 import type { TestDevice } from "../testDevice";
 import { EMOJI, WORDS } from "./actions";
 import type { World } from "./world";

@@ -10,7 +10,7 @@ import type { TestApp } from "../../testing/testServer";
 import { joinGroup, openTestDevice, withoutTimers } from "./testDevice";
 import type { TestDevice } from "./testDevice";
 
-export interface SharedGroup extends AsyncDisposable {
+export interface TestGroup extends AsyncDisposable {
   server: TestApp;
   clock: ManualClock;
   groupId: string;
@@ -23,7 +23,7 @@ export interface SharedGroup extends AsyncDisposable {
 }
 
 /** Ana and Ben in "Lisbon trip", each on a synced device. */
-export async function sharedGroup(): Promise<SharedGroup> {
+export async function testGroup(): Promise<TestGroup> {
   const clock = manualClock();
   const server = await createTestApp({ now: () => clock.now() });
   const deviceOf = async (name: string, skewMs = 0): Promise<TestDevice> =>
