@@ -37,8 +37,12 @@ export function keepAppOffline(): void {
     isCached = true;
     releases.emit();
   };
-  // Offline it fails, and the next start tries again.
-  serviceWorker.register("/serviceWorker.js").catch(() => {});
+  // Registering again checks for no new release, and the browser's own check can be skipped.
+  // Offline either fails, and the next start tries again.
+  serviceWorker
+    .register("/serviceWorker.js")
+    .then((registration) => registration.update())
+    .catch(() => {});
   void storage.persist();
 }
 

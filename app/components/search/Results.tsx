@@ -7,6 +7,8 @@ import type { ReadingContext } from "@finds/core/search/language/qualifiers";
 import type { Hit } from "@finds/core/search/result";
 import { FlashList } from "@shopify/flash-list";
 import type { FlashListRef } from "@shopify/flash-list";
+import { printSearch } from "@finds/core/search/language/print";
+import { useIsFocused } from "expo-router";
 import { memo, useCallback, useEffect, useRef, useState } from "react";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
@@ -37,14 +39,25 @@ export const Results = memo(function Results(props: ResultsProps) {
   const { state, result, error } = answer;
   const { vocabulary } = context;
   const list = useRef<FlashListRef<Hit>>(null);
-  const hasMoved = useRef(false);
+  const offset = useRef(0);
+  const isFocused = useIsFocused();
   const [scrolledIn, setScrolledIn] = useState<SearchState>();
   const isScrolled = scrolledIn !== undefined && scrolledIn === state;
   const queryText = result?.correctedText ?? state?.text;
 
+  const printed = state && printSearch(state);
   useEffect(() => {
-    if (hasMoved.current) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [state]);
+    if (offset.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+    offset.current = 0;
+  }, [printed]);
+
+  // A browser loses the position when the list is laid out while another screen hides it.
+  useEffect(() => {
+    const left = { offset: offset.current, animated: false };
+    if (!isFocused || left.offset === 0 || Platform.OS !== "web") return undefined;
+    const frame = requestAnimationFrame(() => list.current?.scrollToOffset(left));
+    return () => cancelAnimationFrame(frame);
+  }, [isFocused]);
 
   const renderHit = useCallback(
     ({ item }: { item: Hit }) => (
@@ -99,8 +112,10 @@ export const Results = memo(function Results(props: ResultsProps) {
       onEndReached={answer.loadMore}
       onEndReachedThreshold={1}
       onScroll={({ nativeEvent }) => {
-        hasMoved.current = nativeEvent.contentOffset.y > 0;
-        if (hasMoved.current) setScrolledIn(state);
+        // A hidden list has no height, and reports that it is at the top.
+        if (!isFocused || nativeEvent.layoutMeasurement.height === 0) return;
+        offset.current = nativeEvent.contentOffset.y;
+        if (offset.current > 0) setScrolledIn(state);
       }}
       maintainVisibleContentPosition={NOT_ANCHORED}
       keyboardShouldPersistTaps="handled"
