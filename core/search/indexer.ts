@@ -12,7 +12,7 @@ import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
 import { attachedFields, ownFields, withinLimit } from "./text/fields";
 import type { Field } from "./text/fields";
-import { textIndex } from "./text/fts5";
+import { textWriter } from "./text/fts5Writer";
 import { wordsOf } from "./text/words";
 
 interface SlotChange extends FindChange {
@@ -81,7 +81,7 @@ function droppedFields(change: FindChange, attached: Field[] | undefined): Field
 
 async function updateText(tx: Db, group: IndexedGroup, changes: SlotChange[]): Promise<void> {
   const outdated = changes.filter((change) => !isNew(change)).map(({ slot }) => slot);
-  if (outdated.length > 0) await textIndex.remove(tx, group.number, outdated);
+  if (outdated.length > 0) await textWriter.remove(tx, group.number, outdated);
 
   const live = changes.filter((change) => !isGone(change));
   const unwritten = await liveRecords(tx, "finds", "id", idsOf(live.filter(({ row }) => !row)));
@@ -92,11 +92,11 @@ async function updateText(tx: Db, group: IndexedGroup, changes: SlotChange[]): P
     const fields = [...ownFields(find), ...withinLimit(attached.get(findId))];
     return { slot, title: words(find.title), fields: fields.map(({ text }) => words(text)) };
   });
-  if (entries.length > 0) await textIndex.add(tx, group.number, entries);
+  if (entries.length > 0) await textWriter.add(tx, group.number, entries);
 
   const dropped = changes.flatMap((change) => droppedFields(change, attached.get(change.findId)));
   const lost = [...changes.flatMap(formerTexts), ...dropped.map(({ text }) => text)].flatMap(words);
-  if (lost.length > 0) await textIndex.forgetUnused(tx, group.number, lost);
+  if (lost.length > 0) await textWriter.forgetUnused(tx, group.number, lost);
 }
 
 async function updateGroup(tx: Db, groupId: string, finds: Map<string, FindChange>): Promise<void> {
@@ -128,10 +128,10 @@ export async function dropGroupFromSearchIndex(tx: Db, groupId: string): Promise
   for (const table of ["searchSlots", "searchColumns"] as const) {
     await tables.deleteFrom(table).where("groupNumber", "=", group.number).execute();
   }
-  await textIndex.removeGroup(tx, group.number);
+  await textWriter.removeGroup(tx, group.number);
 }
 
 /** One step of a few milliseconds, for idle moments after writes. True while more is left. */
 export function tidySearchIndex(db: Db): Promise<boolean> {
-  return db.transaction().execute((tx) => textIndex.tidy(tx));
+  return db.transaction().execute((tx) => textWriter.tidy(tx));
 }

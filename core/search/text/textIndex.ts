@@ -17,11 +17,6 @@ export interface TextMatches {
 
 /** All that search asks of a database's text engine. Groups go by their index number. */
 export interface TextIndex {
-  add(tx: Db, group: number, entries: readonly TextEntry[]): Promise<void>;
-  remove(tx: Db, group: number, slots: readonly number[]): Promise<void>;
-  /** Told after `remove` and `add`, with the words that the group may have lost. */
-  forgetUnused(tx: Db, group: number, words: readonly string[]): Promise<void>;
-  removeGroup(tx: Db, group: number): Promise<void>;
   /** For each of `groups`, the finds that hold all of the terms, or any of them. */
   match(
     db: Db,
@@ -33,6 +28,15 @@ export interface TextIndex {
   wordsLike(db: Db, groups: readonly number[], word: string): Promise<string[]>;
   /** For each of `words`, how many finds of these groups hold it whole. */
   findCounts(db: Db, groups: readonly number[], words: readonly string[]): Promise<number[]>;
+}
+
+/** How the text engine is kept up to date. */
+export interface TextWriter {
+  add(tx: Db, group: number, entries: readonly TextEntry[]): Promise<void>;
+  remove(tx: Db, group: number, slots: readonly number[]): Promise<void>;
+  /** Told after `remove` and `add`, with the words that the group may have lost. */
+  forgetUnused(tx: Db, group: number, words: readonly string[]): Promise<void>;
+  removeGroup(tx: Db, group: number): Promise<void>;
   /** One short step of upkeep. True while there is more to do. */
   tidy(tx: Db): Promise<boolean>;
 }

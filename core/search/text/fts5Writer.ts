@@ -1,0 +1,69 @@
+import { sql } from "kysely";
+import type { Db } from "../../db/schema";
+import { indexTables } from "../tables";
+import { each, markOf, rowOf, rowsHolding } from "./fts5Rows";
+import { forgetWords, learnWords } from "./lexicon";
+import type { TextWriter } from "./textIndex";
+
+/** Too short to be a term, so no phrase can include it. */
+const BETWEEN_FIELDS = " 0 ";
+const PAGES_PER_TIDY = 64;
+
+async function changeCount(tx: Db): Promise<number> {
+  const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(tx);
+  return rows[0]?.count ?? 0;
+}
+
+export const textWriter: TextWriter = {
+  async add(tx, group, entries) {
+    const mark = markOf(group);
+    const marked = (words: string[]): string => (words.length ? mark + words.join(` ${mark}`) : "");
+    // In ascending order and one statement, or FTS5 would write a segment for each row.
+    const rows = [...entries]
+      .sort((a, b) => a.slot - b.slot)
+      .flatMap(({ slot, title, fields }) => [
+        [rowOf(group, slot), [title, ...fields].map(marked).join(BETWEEN_FIELDS)],
+        [rowOf(group, slot) + 1, marked(title)],
+      ]);
+    await sql`
+      insert into searchText(rowid, terms) select value ->> 0, value ->> 1 from ${each(rows)}
+    `.execute(tx);
+    const used = new Set<string>();
+    for (const { title, fields } of entries) {
+      for (const field of [title, ...fields]) for (const word of field) used.add(word);
+    }
+    await learnWords(tx, group, used);
+  },
+
+  async remove(tx, group, slots) {
+    const rows = slots.flatMap((slot) => [rowOf(group, slot), rowOf(group, slot) + 1]);
+    await sql`delete from searchText where rowid in (select value from ${each(rows)})`.execute(tx);
+  },
+
+  async forgetUnused(tx, group, words) {
+    const { rows } = await sql<{ word: string }>`
+      select asked.value as word from ${each([...new Set(words)])} as asked
+      where not exists (select 1 from ${rowsHolding([group])})
+    `.execute(tx);
+    const unused = rows.map((row) => row.word);
+    await forgetWords(tx, group, unused);
+  },
+
+  async removeGroup(tx, group) {
+    await indexTables(tx).deleteFrom("searchWords").where("groupNumber", "=", group).execute();
+    await sql`
+      delete from searchText
+      where rowid >= cast(${rowOf(group, 0)} as integer)
+        and rowid < cast(${rowOf(group + 1, 0)} as integer)
+    `.execute(tx);
+  },
+
+  async tidy(tx) {
+    const before = await changeCount(tx);
+    await sql`
+      insert into searchText(searchText, rank) values ('merge', ${sql.lit(PAGES_PER_TIDY)})
+    `.execute(tx);
+    // The command itself counts as one change.
+    return (await changeCount(tx)) - before > 1;
+  },
+};
