@@ -1,4 +1,4 @@
-import { cp, readFile, rm, writeFile } from "node:fs/promises";
+import { cp, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
 import { buildServiceWorker } from "../scripts/web/serviceWorker";
@@ -25,6 +25,18 @@ async function expectCached(page: Page): Promise<void> {
   await expect.poll(() => page.evaluate(isCached), { timeout: 60_000 }).toBe(true);
 }
 
+const ENTRY = /[^"]*\/entry-\w+\.js/;
+const NEXT_ENTRY = "/entry-next.js";
+
+/** A build names its script after its content, so a new release has another name. */
+async function publishRelease(webFolder: string): Promise<void> {
+  const index = join(webFolder, "index.html");
+  const html = await readFile(index, "utf8");
+  await rename(join(webFolder, ENTRY.exec(html)?.[0] ?? ""), join(webFolder, NEXT_ENTRY));
+  await writeFile(index, html.replace(ENTRY, NEXT_ENTRY));
+  await buildServiceWorker(webFolder);
+}
+
 test("it opens offline after one visit, and a new release keeps the queue", async ({
   newPerson,
   openDevice,
@@ -44,15 +56,13 @@ test("it opens offline after one visit, and a new release keeps the queue", asyn
   await page.goto("/");
   await expectSyncBadge(page, "Offline · 1 pending");
 
-  const index = join(webFolder, "index.html");
-  await writeFile(index, (await readFile(index, "utf8")).replace("<body", '<body id="next"'));
-  await buildServiceWorker(webFolder);
+  await publishRelease(webFolder);
   await context.route("/sync/push", (route) => route.abort());
   await device.goOnline();
-  await page.reload();
   await button(page, "Reload").click();
-  await expect(page.locator("body#next")).toBeAttached();
+  await expect(page.locator(`script[src$="${NEXT_ENTRY}"]`)).toBeAttached();
   await expectSyncBadge(page, "1 pending");
+  await expect(button(page, "Reload")).toBeHidden();
 
   await context.unrouteAll();
   await page.getByTestId("sync-badge").click();

@@ -27,23 +27,33 @@ export async function claimStorage(onTakenOver: () => void): Promise<void> {
   });
 }
 
+/** The cache can change before this script listens, so an event alone could be missed. */
+async function compareWithCachedRelease(): Promise<void> {
+  if (!navigator.serviceWorker.controller) return;
+  const cachedPage = await (await fetch("/index.html")).text();
+  const ownScripts = Array.from(document.querySelectorAll('script[src*="/entry-"]'));
+  hasNewRelease = ownScripts.some(
+    (script) => !cachedPage.includes(`${script.getAttribute("src")}`),
+  );
+  releases.emit();
+}
+
+async function lookForRelease(): Promise<void> {
+  await compareWithCachedRelease();
+  const registration = await navigator.serviceWorker.register("/serviceWorker.js");
+  await registration.update();
+}
+
 /** Caches the app itself, and asks the browser not to evict unsent changes when space is short. */
 export function keepAppOffline(): void {
   if (__DEV__ || !("serviceWorker" in navigator)) return;
-  const { serviceWorker, storage } = navigator;
-  let isCached = serviceWorker.controller !== null;
-  serviceWorker.oncontrollerchange = () => {
-    hasNewRelease = isCached;
-    isCached = true;
-    releases.emit();
-  };
-  // Registering again checks for no new release, and the browser's own check can be skipped.
-  // Offline either fails, and the next start tries again.
-  serviceWorker
-    .register("/serviceWorker.js")
-    .then((registration) => registration.update())
-    .catch(() => {});
-  void storage.persist();
+  // Offline a look fails, and the next one tries again.
+  const look = (): void => void lookForRelease().catch(() => {});
+  navigator.serviceWorker.oncontrollerchange = look;
+  window.ononline = look;
+  window.onfocus = look;
+  look();
+  void navigator.storage.persist();
 }
 
 export function useReloadForNewRelease(): (() => void) | undefined {
