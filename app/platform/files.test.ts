@@ -1,9 +1,12 @@
+import { placeEraserFor } from "@finds/core/uploads/erasePlace";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { Image } from "expo-image";
 import { fileAt, saveFileFind, textAt } from "@/testing/phoneFiles";
 import { renderApp, SERVER_URL, signedInStore } from "@/testing/renderApp";
 import { answer } from "@/testing/standIns/network";
-import { openCopy, openFileShelf } from "./files";
+import { openCopy, openFileShelf, removeAccountFiles } from "./files";
+import { attach } from "./pickers";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -40,6 +43,27 @@ test("a waiting upload goes out after the documents folder has moved", async () 
     parameters: { id: find.fileId },
     headers: { authorization: "Bearer session" },
   });
+});
+
+test("a video's place is blanked in the copy, and stays in the original", async () => {
+  const video = (place: string): string =>
+    `\0\0\0\tmdat.\0\0\0\x1amoov\0\0\0\x12udta\0\0\0\n${place}`;
+  const picked = await attach({ uri: fileAt("tram.mp4", video("loci38")) });
+  await openFileShelf("video").put("id", picked, placeEraserFor(picked.mime));
+  expect(textAt((await openCopy("video", { ...picked, id: "id" })).uri)).toBe(video("free\0\0"));
+  expect(textAt(picked.uri)).toBe(video("loci38"));
+});
+
+test("making a thumbnail leaves no file behind", async () => {
+  const { thumbnail } = await attach({ uri: fileAt("tram.jpg", "pixels") });
+  expect(thumbnail).toBe("data:image/jpeg;base64,c21hbGw=");
+  expect(new File(Paths.cache, "manipulated.jpg").exists).toBe(false);
+});
+
+test("an account's pictures leave the image cache with its files", async () => {
+  const clear = jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
+  await removeAccountFiles("gone");
+  expect(clear).toHaveBeenCalled();
 });
 
 describe("a download", () => {

@@ -1,7 +1,8 @@
 import { Refusal } from "@finds/core/refusal";
 import type { FileShelf, ShelvedFile } from "@finds/core/uploads/fileShelf";
 import { storableName } from "@finds/core/uploads/fileTypes";
-import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { Directory, File, FileMode, Paths, UploadType } from "expo-file-system";
+import { Image } from "expo-image";
 import { shareAsync } from "expo-sharing";
 
 export interface OpenedFile {
@@ -39,13 +40,21 @@ export function openFileShelf(accountKey: string): FileShelf {
         .map((entry) => entry.name);
     },
     async put(id, picked, edit) {
-      const source = new File(picked.uri);
       const copy = prepare({ id, name: picked.name });
-      if (!edit) return source.copy(copy, { overwrite: true });
-      const bytes = await source.bytes();
-      edit(bytes);
-      copy.create({ overwrite: true });
-      copy.write(bytes);
+      await new File(picked.uri).copy(copy, { overwrite: true });
+      if (!edit) return;
+      const handle = copy.open(FileMode.ReadWrite);
+      await edit({
+        size: copy.size,
+        async read(at, length) {
+          handle.offset = at;
+          return handle.readBytes(length);
+        },
+        write(at, bytes) {
+          handle.offset = at;
+          handle.writeBytes(bytes);
+        },
+      }).finally(() => handle.close());
     },
     remove: async (id) => discard(folderOf(accountKey, id)),
     upload: (file, { url, headers, signal, onProgress }) =>
@@ -85,6 +94,8 @@ export function openFileShelf(accountKey: string): FileShelf {
 
 export async function removeAccountFiles(accountKey: string): Promise<void> {
   discard(accountFolder(accountKey));
+  // The image view keeps its own copies of what it has shown.
+  await Image.clearDiskCache();
 }
 
 /** An address that players and viewers can read the local copy from. */
@@ -98,6 +109,8 @@ export const HAND_OVER_LABEL = "Open or share";
 export function handOver(uri: string, file: ShelvedFile): Promise<void> {
   return shareAsync(uri, { mimeType: file.mime, dialogTitle: file.name ?? undefined });
 }
+
+export const discardTemporary = (uri: string): void => discard(new File(uri));
 
 export async function measure(uri: string): Promise<{ sizeBytes: number; mime: string }> {
   const { exists, size, type } = new File(uri);

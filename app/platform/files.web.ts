@@ -38,7 +38,7 @@ function request(transfer: Transfer, sizeBytes: number, form?: FormData): Promis
 export function openFileShelf(accountKey: string): FileShelf {
   const cache = (): Promise<Cache> => caches.open(cacheName(accountKey));
   // Stored without a type that could make it a page, whoever reads the cache.
-  const keep = async (id: string, bytes: Blob | Uint8Array<ArrayBuffer>): Promise<void> =>
+  const keep = async (id: string, bytes: Blob): Promise<void> =>
     (await cache()).put(
       keyOf(id),
       new Response(bytes, { headers: { "content-type": "application/octet-stream" } }),
@@ -50,11 +50,15 @@ export function openFileShelf(accountKey: string): FileShelf {
       return keys.map(({ url }) => url.slice(url.lastIndexOf("/") + 1));
     },
     async put(id, picked, edit) {
-      const blob = await blobAt(picked.uri);
-      if (!edit) return keep(id, blob);
-      const bytes = new Uint8Array(await blob.arrayBuffer());
-      edit(bytes);
-      return keep(id, bytes);
+      let blob = await blobAt(picked.uri);
+      await edit?.({
+        size: blob.size,
+        read: async (at, length) => new Uint8Array(await blob.slice(at, at + length).arrayBuffer()),
+        write(at, bytes) {
+          blob = new Blob([blob.slice(0, at), bytes, blob.slice(at + bytes.length)]);
+        },
+      });
+      return keep(id, blob);
     },
     async remove(id) {
       await (await cache()).delete(keyOf(id));
@@ -92,6 +96,8 @@ export const HAND_OVER_LABEL = "Download";
 export async function handOver(uri: string, file: ShelvedFile): Promise<void> {
   Object.assign(document.createElement("a"), { href: uri, download: file.name ?? "file" }).click();
 }
+
+export const discardTemporary = (uri: string): void => URL.revokeObjectURL(uri);
 
 export async function measure(uri: string): Promise<{ sizeBytes: number; mime: string }> {
   const { size, type } = await blobAt(uri);

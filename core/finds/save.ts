@@ -22,7 +22,7 @@ export interface Saving {
   content: FindContent;
   destinations: Destinations;
   attachment?: Attachment | null;
-  /** Whether a photo may keep where it was taken. */
+  /** Whether a photo or video may keep where it was taken. */
   keepGps?: boolean;
   /** Whether the page's details are already in `content`. */
   hasDetails?: boolean;

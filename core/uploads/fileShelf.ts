@@ -10,6 +10,13 @@ export interface PickedFile {
 
 export type ShelvedFile = Pick<FileRecord, "id" | "name" | "mime" | "sizeBytes">;
 
+/** A copy on its way in. It keeps its size, and only what is read is held in memory. */
+export interface EditableBytes {
+  size: number;
+  read(at: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  write(at: number, bytes: Uint8Array<ArrayBuffer>): void;
+}
+
 export interface Transfer {
   url: string;
   headers: Record<string, string>;
@@ -26,7 +33,7 @@ export interface TransferReply {
 export interface FileShelf {
   ids(): Promise<string[]>;
   /** Copies the bytes in. `edit` changes them in place on the way. */
-  put(id: string, file: PickedFile, edit?: (bytes: Uint8Array) => void): Promise<void>;
+  put(id: string, file: PickedFile, edit?: (copy: EditableBytes) => Promise<void>): Promise<void>;
   remove(id: string): Promise<void>;
   /** Posts the multipart fields `id` and `file`. Throws when no reply comes. */
   upload(file: ShelvedFile, transfer: Transfer): Promise<TransferReply>;

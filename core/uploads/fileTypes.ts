@@ -21,6 +21,8 @@ const MIME_BY_EXTENSION = new Map(
     tiff: "image/tiff",
     dng: "image/x-adobe-dng",
     mp4: "video/mp4",
+    m4v: "video/mp4",
+    "3gp": "video/3gpp",
     mov: "video/quicktime",
     m4a: "audio/mp4",
     mp3: "audio/mpeg",

@@ -3,10 +3,10 @@ const ENTRY_BYTES = 12;
 /** Bytes per value, by TIFF type number. */
 const VALUE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8];
 
-const textAt = (bytes: Uint8Array, start: number, length: number): string =>
+export const textAt = (bytes: Uint8Array, start: number, length: number): string =>
   String.fromCharCode(...bytes.subarray(start, start + length));
 
-function placesOf(bytes: Uint8Array, text: string): number[] {
+export function placesOf(bytes: Uint8Array, text: string): number[] {
   const codes = Array.from(text, (character) => character.charCodeAt(0));
   const first = text.charCodeAt(0);
   const places: number[] = [];

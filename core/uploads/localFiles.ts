@@ -2,9 +2,8 @@ import type { Api } from "../api/client";
 import type { DeviceStore } from "../device/store";
 import { inChunks } from "../lists";
 import { Refusal } from "../refusal";
+import { placeEraserFor } from "./erasePlace";
 import type { FileShelf, PickedFile, ShelvedFile } from "./fileShelf";
-import { isPicture } from "./fileTypes";
-import { eraseGps } from "./gps";
 import { transferWithSession } from "./transfer";
 
 /** Keeps a copy of each file that was saved or opened here, for as long as its find lives. */
@@ -35,7 +34,7 @@ export class LocalFiles {
     save: () => Promise<Result>,
   ): Promise<Result> {
     const held = await this.heldIds();
-    const edit = !keepGps && isPicture(file.mime) ? eraseGps : undefined;
+    const edit = keepGps ? undefined : placeEraserFor(file.mime);
     try {
       for (const id of ids) {
         this.arriving.add(id);

@@ -1,4 +1,5 @@
 import type { Attachment } from "@finds/core/finds/save";
+import { editableBytes } from "@finds/core/testing/editableBytes";
 import type { FileShelf } from "@finds/core/uploads/fileShelf";
 import type { TestApp } from "../../testing/testServer";
 import type { TestDevice } from "./testDevice";
@@ -21,7 +22,7 @@ export function memoryShelf(server: TestApp, device: TestDevice): MemoryShelf {
     ids: async () => [...copies.keys()],
     async put(id, { uri }, edit) {
       const bytes = Uint8Array.fromBase64(uri);
-      edit?.(bytes);
+      await edit?.(editableBytes(bytes));
       copies.set(id, bytes);
     },
     remove: async (id) => void copies.delete(id),
