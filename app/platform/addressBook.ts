@@ -1,4 +1,10 @@
-import { Contact, ContactField, ContactsSortOrder, requestPermissionsAsync } from "expo-contacts";
+import {
+  Contact,
+  ContactField,
+  ContactsSortOrder,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from "expo-contacts";
 import type { Invitee } from "@/components/invites/invitee";
 
 export const HAS_ADDRESS_BOOK = true;
@@ -7,6 +13,9 @@ const FIELDS = [ContactField.FULL_NAME, ContactField.PHONES, ContactField.EMAILS
 
 /** The contacts that can be sent an invite, or null if the person refuses access. */
 export async function readAddressBook(): Promise<Invitee[] | null> {
+  // iOS asks only once which contacts to share, and those may not be the people wanted now.
+  if ((await getPermissionsAsync()).accessPrivileges === "limited")
+    await Contact.presentAccessPicker();
   if (!(await requestPermissionsAsync()).granted) return null;
   const contacts = await Contact.getAllDetails(FIELDS, { sortOrder: ContactsSortOrder.GivenName });
   return contacts.flatMap(({ id, fullName, phones, emails }) => {

@@ -4,13 +4,18 @@ import { permissionRefused } from "./pickers";
 
 const FIELDS = [ContactField.FULL_NAME, ContactField.PHONES, ContactField.EMAILS] as const;
 
+const INSTEAD = "type the details below";
+
 async function pick(): Promise<ContactCard | null> {
   // The picker needs no permission, but reading the chosen contact does.
-  if (!(await requestPermissionsAsync()).granted) {
-    throw permissionRefused("contacts", "type the details below");
-  }
-  const details = await (await Contact.presentPicker())?.getDetails(FIELDS);
-  if (!details) return null;
+  const { granted, accessPrivileges } = await requestPermissionsAsync();
+  if (!granted) throw permissionRefused("contacts", INSTEAD);
+  const contact = await Contact.presentPicker();
+  if (!contact) return null;
+  const details = await contact.getDetails(FIELDS).catch((error: unknown) => {
+    // With limited access, iOS lists everyone but then finds only those who were shared.
+    throw accessPrivileges === "limited" ? permissionRefused("contact you chose", INSTEAD) : error;
+  });
   return {
     name: details.fullName ?? "",
     phones: (details.phones ?? []).flatMap(({ number }) => number ?? []),

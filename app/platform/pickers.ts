@@ -12,7 +12,7 @@ import {
 } from "expo-image-picker";
 import type { ImagePickerResult } from "expo-image-picker";
 import { Platform } from "react-native";
-import { measure } from "./files";
+import { discardTemporary, measure } from "./files";
 
 export type Picked = Omit<OfferedFile, "sizeBytes">;
 export type MediaKind = "images" | "videos";
@@ -56,14 +56,13 @@ export async function pickFile(type = "*/*"): Promise<Picked | null> {
 }
 
 async function thumbnailOf(uri: string): Promise<string | null> {
-  const image = await ImageManipulator.manipulate(uri)
-    .resize({ width: THUMBNAIL_WIDTH })
-    .renderAsync();
-  const { base64 } = await image.saveAsync({
-    base64: true,
-    compress: 0.6,
-    format: SaveFormat.JPEG,
-  });
+  const context = ImageManipulator.manipulate(uri).resize({ width: THUMBNAIL_WIDTH });
+  // The decoded picture is native memory, which the garbage collector is slow to notice.
+  const image = await context.renderAsync().finally(() => context.release());
+  const { base64, uri: savedAt } = await image
+    .saveAsync({ base64: true, compress: 0.6, format: SaveFormat.JPEG })
+    .finally(() => image.release());
+  discardTemporary(savedAt);
   const thumbnail = `data:image/jpeg;base64,${base64}`;
   return base64 && thumbnail.length <= LIMITS.thumbnail ? thumbnail : null;
 }

@@ -1,4 +1,5 @@
 import { radius, space } from "@finds/core/look/tokens";
+import { useEvent } from "expo";
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
 import { useVideoPlayer, VideoView } from "expo-video";
 import type { ReactNode } from "react";
@@ -15,6 +16,14 @@ export function clockTime(seconds: number): string {
 
 export function VideoPlayer({ uri }: { uri: string }): ReactNode {
   const player = useVideoPlayer({ uri });
+  const { status } = useEvent(player, "statusChange", { status: player.status });
+  // An iPhone can't play WebM, say, and the view would just stay black.
+  if (status === "error")
+    return (
+      <Text color="quietText" style={styles.unplayable}>
+        This video can't be played here. Try it in another app.
+      </Text>
+    );
   return <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />;
 }
 
@@ -62,6 +71,7 @@ export function AudioPlayer({ uri }: { uri: string }): ReactNode {
 
 const styles = StyleSheet.create({
   video: { width: "100%", aspectRatio: 16 / 9 },
+  unplayable: { padding: space.lg },
   audio: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.lg },
   track: {
     flex: 1,

@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { useTheme } from "@/context/theme";
+import { cachePolicyFor } from "./cachePolicy";
 
 interface WidePictureProps {
   /** The first that loads is shown, and nothing if none does. */
@@ -21,6 +22,8 @@ export function WidePicture({ sources, label }: WidePictureProps): ReactNode {
   return (
     <Image
       source={{ uri }}
+      cachePolicy={cachePolicyFor(uri)}
+      accessible
       accessibilityLabel={label}
       contentFit="contain"
       onLoad={({ source }) =>

@@ -3,4 +3,9 @@ export const { ContactField, ContactsSortOrder } = jest.requireActual(
   "../../../node_modules/expo-contacts/src/types/Contact.props",
 );
 export const requestPermissionsAsync = jest.fn();
-export const Contact = { getAllDetails: jest.fn(), presentPicker: jest.fn() };
+export const getPermissionsAsync = jest.fn(async () => ({ granted: false }));
+export const Contact = {
+  getAllDetails: jest.fn(),
+  presentAccessPicker: jest.fn(),
+  presentPicker: jest.fn(),
+};

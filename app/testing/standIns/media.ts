@@ -21,7 +21,9 @@ export const audio = {
   useAudioPlayerStatus: (): object => ({ playing: false, currentTime: 0, duration: 65 }),
 };
 
+export const videoPlayer = { status: "readyToPlay", addListener: (): object => ({ remove() {} }) };
+
 export const video = {
-  useVideoPlayer: (source: { uri: string }): object => ({ source }),
+  useVideoPlayer: (source: { uri: string }): object => ({ ...videoPlayer, source }),
   VideoView: (props: object): ReactNode => createElement(View, { ...props, testID: "video" }),
 };
