@@ -1,5 +1,9 @@
-import type { Db } from "./schema";
 import type { Compilable, CompiledQuery } from "kysely";
+import { inChunks } from "../lists";
+import type { Db } from "./schema";
+
+/** Keeps a statement well under SQLite's 32,766 parameters, even if it names the list twice. */
+const LONGEST_LIST = 512;
 
 class Blank {
   readonly name: string;
@@ -26,5 +30,23 @@ export function precompiled<Values extends Record<string, string | number>, Row>
       each instanceof Blank ? values[each.name] : each,
     );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
+
+/** The same for `in (list)`. A list is padded to a power of two, so few statements are needed. */
+export function precompiledForList<Row>(
+  build: (db: Db, list: string[]) => Compilable<Row>,
+): (db: Db, list: readonly string[]) => Promise<Row[]> {
+  type Padded = Record<number, string>;
+  const byLength: ((db: Db, values: Padded) => Promise<Row[]>)[] = [];
+  return async (db, list) => {
+    const rows: Row[] = [];
+    for (const chunk of inChunks(list, LONGEST_LIST)) {
+      const power = Math.ceil(Math.log2(chunk.length));
+      while (chunk.length < 2 ** power) chunk.push(chunk[0] as string);
+      byLength[power] ??= precompiled((from, blanks: Padded) => build(from, Object.values(blanks)));
+      for (const row of await byLength[power](db, chunk)) rows.push(row);
+    }
+    return rows;
   };
 }

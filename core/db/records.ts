@@ -1,7 +1,7 @@
 import type { Kysely } from "kysely";
 import { inChunks } from "../lists";
 import type { Find, Records, TableName, Tombstone, Version } from "../records/types";
-import { precompiled } from "./precompiled";
+import { precompiledForList } from "./precompiled";
 import { findFromRow, findToRow } from "./schema";
 import type { Db, FindRow } from "./schema";
 
@@ -26,23 +26,7 @@ export function recordToRow(table: TableName, record: Records[TableName]): AnyRo
   return row;
 }
 
-const rowLookups = new Map<string, (db: Db, values: { value: string }) => Promise<object[]>>();
-
-/** Most look-ups are of one value, and each write makes several. */
-function rowsWhere(db: Db, table: TableName, field: string, values: string[]): Promise<object[]> {
-  const [value] = values;
-  if (values.length > 1 || value === undefined) {
-    return anyTable(db).selectFrom(table).selectAll().where(field, "in", values).execute();
-  }
-  const key = `${table}.${field}`;
-  const lookUp =
-    rowLookups.get(key) ??
-    precompiled((from, given: { value: string }) =>
-      anyTable(from).selectFrom(table).selectAll().where(field, "=", given.value),
-    );
-  rowLookups.set(key, lookUp);
-  return lookUp(db, { value });
-}
+const rowLookups = new Map<string, (db: Db, values: readonly string[]) => Promise<object[]>>();
 
 /** The live records whose `field` is one of `values`. */
 export async function liveRecords<Table extends TableName>(
@@ -51,12 +35,17 @@ export async function liveRecords<Table extends TableName>(
   field: keyof Records[Table] & string,
   values: readonly string[],
 ): Promise<Records[Table][]> {
-  const records: Records[Table][] = [];
-  for (const chunk of inChunks(values, ROWS_PER_STATEMENT)) {
-    const rows = await rowsWhere(db, table, field, chunk);
-    for (const row of rows) records.push(recordFromRow(table, row));
-  }
-  return records;
+  const key = `${table}.${field}`;
+  const lookUp =
+    rowLookups.get(key) ??
+    precompiledForList((from, list) =>
+      anyTable(from)
+        .selectFrom(table as TableName)
+        .selectAll()
+        .where(field as string, "in", list),
+    );
+  rowLookups.set(key, lookUp);
+  return (await lookUp(db, values)).map((row) => recordFromRow(table, row));
 }
 
 export async function liveRecord<Table extends TableName>(

@@ -139,3 +139,11 @@ test("memory keeps the groups in use and forgets the least recent past its capac
   await firstBlock(groups.slice(1));
   expect(await firstBlock(groups)).not.toBe(block);
 });
+
+test("a find that was shown is shown afresh after an edit of a field that isn't searched", async () => {
+  const shelf = await Shelf.open();
+  const find = await shelf.put("finds", { title: "Sofa" });
+  await shelf.search({});
+  const edited = await shelf.put("finds", { ...find, imageUrl: "https://shop.example/sofa.png" });
+  expect((await shelf.search({})).hits.map((hit) => hit.find)).toEqual([edited]);
+});

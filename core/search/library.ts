@@ -1,10 +1,10 @@
 import { precompiled } from "../db/precompiled";
 import type { Db } from "../db/schema";
 import { Refusal } from "../refusal";
-import type { ColumnMemory } from "./columns/memory";
 import { matchingFinds } from "./filters";
 import type { SearchQuery } from "./query";
 import { Scope } from "./scope";
+import type { SearchMemory } from "./scope";
 import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
 
@@ -13,30 +13,31 @@ const groupsOfMember = precompiled((db, { userId }: { userId: string }) =>
     .selectFrom("memberships")
     .leftJoin("searchGroups", "searchGroups.groupId", "memberships.groupId")
     .select(["memberships.groupId", "number", "slots", "version"])
-    .where("userId", "=", userId)
-    .distinct(),
+    .where("userId", "=", userId),
 );
 
 /** One person's groups for the length of one request. Nothing else can be searched through it. */
 export class Library {
   private readonly db: Db;
-  private readonly memory: ColumnMemory;
+  private readonly memory: SearchMemory;
   private readonly memberOf: Set<string>;
   private readonly groups: IndexedGroup[];
   private readonly scopes = new Map<string, Scope>();
 
-  private constructor(db: Db, memory: ColumnMemory, memberOf: Set<string>, groups: IndexedGroup[]) {
+  private constructor(db: Db, memory: SearchMemory, memberOf: Set<string>, groups: IndexedGroup[]) {
     this.db = db;
     this.memory = memory;
     this.memberOf = memberOf;
     this.groups = groups;
-    memory.use(groups);
+    memory.columns.use(groups);
   }
 
-  static async open(db: Db, memory: ColumnMemory, userId: string): Promise<Library> {
+  static async open(db: Db, memory: SearchMemory, userId: string): Promise<Library> {
     const rows = await groupsOfMember(db, { userId });
-    const indexed = rows.filter((row): row is IndexedGroup => Boolean(row.slots));
-    return new Library(db, memory, new Set(rows.map((row) => row.groupId)), indexed);
+    // A device can briefly hold two memberships of one group, and `distinct` is slow.
+    const byId = new Map(rows.map((row) => [row.groupId, row]));
+    const indexed = [...byId.values()].filter((row): row is IndexedGroup => Boolean(row.slots));
+    return new Library(db, memory, new Set(byId.keys()), indexed);
   }
 
   scopeOf(query: SearchQuery): Scope {

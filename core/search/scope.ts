@@ -1,22 +1,30 @@
 import type { Db } from "../db/schema";
+import type { Find } from "../records/types";
 import type { Column, LabelColumn, NumberColumn } from "./columns/definitions";
 import { FindSet } from "./columns/findSet";
 import type { LabelIndex } from "./columns/labels";
 import { blockCount } from "./columns/memory";
 import type { CollectionLink, ColumnMemory } from "./columns/memory";
+import type { FindMemory } from "./findMemory";
 import type { IndexedGroup, ScopedGroup } from "./tables";
 import { TextFilter } from "./text/textFilter";
+
+/** What searches of one database keep between them. Neither part holds answers. */
+export interface SearchMemory {
+  columns: ColumnMemory;
+  finds: FindMemory;
+}
 
 /** The groups that one request searches, with their blocks laid end to end. */
 export class Scope {
   readonly db: Db;
   readonly groups: ScopedGroup[] = [];
   readonly blocks: number = 0;
-  private readonly memory: ColumnMemory;
+  private readonly memory: SearchMemory;
   private readonly columns = new Map<Column, unknown[]>();
   private readonly texts = new Map<string, TextFilter>();
 
-  constructor(db: Db, memory: ColumnMemory, groups: readonly IndexedGroup[]) {
+  constructor(db: Db, memory: SearchMemory, groups: readonly IndexedGroup[]) {
     this.db = db;
     this.memory = memory;
     for (const group of groups) {
@@ -33,20 +41,29 @@ export class Scope {
 
   /** A label column, group by group. */
   async labels(column: LabelColumn): Promise<[ScopedGroup, LabelIndex][]> {
-    const indexes = await this.memory.read(this.db, this.groups, column);
+    const indexes = await this.memory.columns.read(this.db, this.groups, column);
     return this.groups.map((group, at) => [group, indexes[at] as LabelIndex]);
   }
 
   /** Any other column, block by block. */
   async blocksOf<Block>(column: Column<never, Block[]>): Promise<Block[]> {
     let blocks = this.columns.get(column) as Block[] | undefined;
-    blocks ??= ([] as Block[]).concat(...(await this.memory.read(this.db, this.groups, column)));
+    blocks ??= ([] as Block[]).concat(
+      ...(await this.memory.columns.read(this.db, this.groups, column)),
+    );
     this.columns.set(column, blocks);
     return blocks;
   }
 
   collections(): Promise<CollectionLink[][]> {
-    return this.memory.collections(this.db, this.groups);
+    return this.memory.columns.collections(this.db, this.groups);
+  }
+
+  records(page: readonly { id: string; block: number }[]): Promise<Find[]> {
+    const groupOf = (block: number): ScopedGroup =>
+      this.groups.find((group) => block < group.firstBlock + group.blocks) as ScopedGroup;
+    const wanted = page.map(({ id, block }) => ({ id, group: groupOf(block) }));
+    return this.memory.finds.read(this.db, wanted);
   }
 
   none(): FindSet {

@@ -5,6 +5,7 @@ import { ColumnMemory } from "./columns/memory";
 import { parseCursor, printCursor } from "./cursor";
 import { facetsOf } from "./facets";
 import { matchingFinds } from "./filters";
+import { FindMemory } from "./findMemory";
 import { hitsOf } from "./hits";
 import { priceDistribution } from "./insights/prices";
 import { unjudgedFinds } from "./insights/unjudged";
@@ -14,13 +15,14 @@ import { rankedFinds } from "./page";
 import { searchQuerySchema } from "./query";
 import type { SearchQuery } from "./query";
 import type { SearchResult } from "./result";
+import type { SearchMemory } from "./scope";
 import { tiersOf } from "./sorts";
 import { correctText } from "./text/correction";
 
 const DEFAULT_PAGE_SIZE = 20;
 
 /** A transaction is its own key, so what a search reads inside one is dropped with it. */
-const memories = new WeakMap<Db, ColumnMemory>();
+const memories = new WeakMap<Db, SearchMemory>();
 
 async function answer(library: Library, asked: SearchQuery): Promise<SearchResult> {
   // Without a word to look for, relevance is the same order as newest.
@@ -60,7 +62,7 @@ function inLibrary<Result>(
   userId: string,
   read: (library: Library) => Promise<Result>,
 ): Promise<Result> {
-  const memory = memories.get(db) ?? new ColumnMemory();
+  const memory = memories.get(db) ?? { columns: new ColumnMemory(), finds: new FindMemory() };
   memories.set(db, memory);
   const run = async (held: Db): Promise<Result> => read(await Library.open(held, memory, userId));
   // Holding the one connection keeps writes from landing between this search's reads.

@@ -8,12 +8,17 @@ export const PUSH_BYTES = 32 * KB * KB;
 
 function upTo(maxSize: number): MiddlewareHandler {
   const size = maxSize < KB * KB ? `${maxSize / KB} KB` : `${maxSize / KB / KB} MB`;
-  return bodyLimit({
+  const counted = bodyLimit({
     maxSize,
     onError() {
       throw new Refusal("too_large", `This request can have at most ${size}.`);
     },
   });
+  // `bodyLimit` opens the body as a stream, which is slow, even when the length settles it.
+  return (c, next) =>
+    Number(c.req.header("Content-Length")) <= maxSize && !c.req.header("Transfer-Encoding")
+      ? next()
+      : counted(c, next);
 }
 
 export function limitBodySize(): MiddlewareHandler {

@@ -17,6 +17,7 @@ export function requestLog({ log }: Parts): MiddlewareHandler<AppEnv> {
       refusal: c.error && refusalFor(c.error).code,
     };
     if (line.status >= 500) log.error({ ...line, err: c.error }, "request");
-    else log.info(line, "request");
+    // The reply needn't wait for the log.
+    else setImmediate(() => log.info(line, "request"));
   };
 }

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
-import { ROWS_PER_STATEMENT } from "../../db/records";
+import { precompiledForList } from "../../db/precompiled";
 import type { Db } from "../../db/schema";
-import { groupBy, inChunks } from "../../lists";
+import { groupBy } from "../../lists";
 import type { Find } from "../../records/types";
 import { SEARCH_LIMITS } from "../query";
 import type { Snippet } from "../result";
@@ -40,24 +40,24 @@ interface Attached {
   sentAt: number | null;
 }
 
+const attachedRows = precompiledForList((db, findIds) => {
+  const files = db
+    .selectFrom("files")
+    .select(["id", "findId", "name as text", sql<number | null>`null`.as("sentAt")])
+    .where("findId", "in", findIds);
+  const comments = db
+    .selectFrom("messages")
+    .select(["id", "findId", "text", "sentAt"])
+    .where("findId", "in", findIds);
+  return files.$castTo<Attached>().unionAll(comments.$castTo<Attached>());
+});
+
 /** File names, then comments from the newest, by find id. The order is the same on every side. */
 export async function attachedFields(
   db: Db,
   findIds: readonly string[],
 ): Promise<Map<string, Field[]>> {
-  const rows: Attached[] = [];
-  for (const chunk of inChunks(findIds, ROWS_PER_STATEMENT)) {
-    const files = db
-      .selectFrom("files")
-      .select(["id", "findId", "name as text", sql<number | null>`null`.as("sentAt")])
-      .where("findId", "in", chunk);
-    const comments = db
-      .selectFrom("messages")
-      .select(["id", "findId", "text", "sentAt"])
-      .where("findId", "in", chunk);
-    const both = files.$castTo<Attached>().unionAll(comments.$castTo<Attached>());
-    for (const row of await both.execute()) rows.push(row);
-  }
+  const rows = await attachedRows(db, findIds);
   const newness = ({ sentAt }: Attached): number => sentAt ?? Number.MAX_SAFE_INTEGER;
   const fields = rows
     .sort((a, b) => newness(b) - newness(a) || (a.id < b.id ? -1 : 1))
