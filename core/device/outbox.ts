@@ -3,6 +3,9 @@ import { inChunks } from "../lists";
 import type { Change, TableName } from "../records/types";
 import type { DeviceDb, OutboxRow } from "./schema";
 
+/** Rows in these states are queued again when their group changes on the server. */
+export const WAITING_STATES = ["parked", "dormant"] as const;
+
 export function changeOf(row: OutboxRow): Change {
   return { table: row.tableName, record: JSON.parse(row.json) } as Change;
 }
@@ -15,6 +18,17 @@ export async function countPending(db: DeviceDb, groupIds?: readonly string[]): 
     .$if(groupIds !== undefined, (query) => query.where("groupId", "in", groupIds ?? []))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** All unsent actions, and the `pending` ones among them: those that the person can expect to go. */
+export function countUnsent(db: DeviceDb): Promise<{ unsent: number; pending: number }> {
+  return db
+    .selectFrom("outbox")
+    .select(({ fn }) => {
+      const actions = fn.count<number>("actionId").distinct();
+      return [actions.as("unsent"), actions.filterWhere("state", "!=", "dormant").as("pending")];
+    })
+    .executeTakeFirstOrThrow();
 }
 
 /** Which of these records have a version that the server hasn't acknowledged. */

@@ -11,8 +11,11 @@ export interface OutboxRow {
   recordId: string;
   groupId: string | null;
   json: string;
-  /** `parked` waits for its group to change on the server; `failed` waits for the person. */
-  state: "queued" | "parked" | "failed";
+  /**
+   * `parked` waits for a new invite, `dormant` for a record that only another member can bring
+   * back, and `failed` for the person.
+   */
+  state: "queued" | "parked" | "dormant" | "failed";
   attempts: number;
 }
 

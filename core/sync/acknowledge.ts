@@ -1,49 +1,12 @@
 import type { PushResult } from "../api/shapes";
-import { liveRecords, ROWS_PER_STATEMENT, storedVersion } from "../db/records";
+import { liveRecords, ROWS_PER_STATEMENT } from "../db/records";
 import type { Draft } from "../device/draft";
-import { addNotice } from "../device/notices";
-import { changeOf, unsentStates } from "../device/outbox";
+import { changeOf, unsentStates, WAITING_STATES } from "../device/outbox";
 import { purgeGroup } from "../device/purge";
 import type { OutboxRow } from "../device/schema";
 import { groupBy, inChunks } from "../lists";
-import { fieldOf, TABLES } from "../records/tables";
-import type { Change, TableName, Version } from "../records/types";
-
-type Rejection = Extract<PushResult, { status: "rejected" }>;
-
-const WRITTEN_FIELDS = ["displayName", "name", "title", "url", "note", "description", "text"];
-
-async function holdsParents({ tx }: Draft, { table, record }: Change): Promise<boolean> {
-  const parents = table === "collections" ? { parentId: table } : (TABLES[table].parents ?? {});
-  for (const [field, parentTable] of Object.entries(parents)) {
-    const id = fieldOf(record, field);
-    if (typeof id === "string" && !(await storedVersion(tx, parentTable, id))) return false;
-  }
-  return true;
-}
-
-/**
- * Whether the server lacks something that this device has seen there, as after a restore. Then
- * nothing is undone: another member may bring it back, or the pull may say that access has ended.
- */
-async function shouldWait(
-  draft: Draft,
-  change: Change,
-  { error, record }: Rejection,
-): Promise<boolean> {
-  if (error.code === "missing_reference") return holdsParents(draft, change);
-  return error.code === "not_a_member" || (error.code === "forbidden" && record === null);
-}
-
-function explainRefusal(draft: Draft, row: OutboxRow, { error }: Rejection): Promise<void> {
-  const { table, record } = changeOf(row);
-  const written = WRITTEN_FIELDS.map((field) => fieldOf(record, field)).filter(Boolean);
-  return addNotice(draft, {
-    groupId: row.groupId,
-    message: `Your change to a ${TABLES[table].noun} wasn't saved. ${error.message}`,
-    lostText: written.join("\n") || null,
-  });
-}
+import type { TableName, Version } from "../records/types";
+import { explainRefusal, verdictOn } from "./refusals";
 
 /**
  * A failed message waits for its author, who can't retry one that is no longer shown and needn't
@@ -106,31 +69,32 @@ export async function acknowledge(
     .where("position", "in", positions)
     .execute();
   const stillQueued = new Set(rows.map((row) => row.position));
-  const waiting: number[] = [];
+  const waiting: Record<(typeof WAITING_STATES)[number], number[]> = { parked: [], dormant: [] };
+  const undoneIds = new Set<string>();
+  const leftGroupIds: string[] = [];
   const answered = new Map<string, { row: OutboxRow; record: Version | null }>();
 
   for (const [index, row] of sent.entries()) {
     const result = results[index];
     if (!result || !stillQueued.has(row.position)) continue;
     if (result.status === "rejected") {
-      if (await shouldWait(draft, changeOf(row), result)) {
-        waiting.push(row.position);
-        continue;
-      }
+      const verdict = await verdictOn(draft, changeOf(row), result, undoneIds);
+      if (verdict === "leave") leftGroupIds.push(row.groupId ?? "");
+      else if (verdict !== "undo") waiting[verdict].push(row.position);
+      if (verdict !== "undo") continue;
+      if (!result.record) undoneIds.add(row.recordId);
       await explainRefusal(draft, row, result);
     }
     answered.set(`${row.tableName} ${row.recordId}`, { row, record: result.record });
   }
 
-  await tx
-    .updateTable("outbox")
-    .set({ state: "parked" })
-    .where("position", "in", waiting)
-    .execute();
+  for (const state of WAITING_STATES.filter((state) => waiting[state].length > 0)) {
+    await tx.updateTable("outbox").set({ state }).where("position", "in", waiting[state]).execute();
+  }
   await tx
     .deleteFrom("outbox")
     .where("position", "in", positions)
-    .where("state", "!=", "parked")
+    .where("state", "not in", WAITING_STATES)
     .execute();
   draft.topics.add("outbox");
 
@@ -150,4 +114,5 @@ export async function acknowledge(
   for (const { row, record } of answered.values()) {
     if (row.tableName === "groups" && !record) await purgeGroup(draft, row.recordId);
   }
+  for (const groupId of leftGroupIds) await purgeGroup(draft, groupId);
 }

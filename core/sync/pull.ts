@@ -3,7 +3,7 @@ import type { PullReply } from "../api/shapes";
 import { liveRecords, storedVersions } from "../db/records";
 import type { Draft } from "../device/draft";
 import { addNotice } from "../device/notices";
-import { countPending } from "../device/outbox";
+import { countPending, WAITING_STATES } from "../device/outbox";
 import { forgetStrangers, purgeGroup } from "../device/purge";
 import { readSetting, writeSetting } from "../device/settings";
 import type { DeviceStore } from "../device/store";
@@ -72,7 +72,7 @@ async function requeueParked(draft: Draft, groupIds: string[]): Promise<boolean>
   const requeued = await draft.tx
     .updateTable("outbox")
     .set({ state: "queued" })
-    .where("state", "=", "parked")
+    .where("state", "in", WAITING_STATES)
     .where("groupId", "in", groupIds)
     .returning("position")
     .execute();

@@ -2,7 +2,7 @@ import { SignedOut } from "../api/client";
 import type { Api, SyncCalls } from "../api/client";
 import { ServerRefusal, Unreachable } from "../api/http";
 import type { Cancel } from "../clock";
-import { countPending } from "../device/outbox";
+import { countUnsent } from "../device/outbox";
 import type { DeviceStore } from "../device/store";
 import { createListeners } from "../listeners";
 import { backoffMs } from "./backoff";
@@ -14,6 +14,8 @@ export interface SyncStatus {
   /** Whether the server answered last time; null before the first try. */
   online: boolean | null;
   /** Actions that the server hasn't acknowledged. */
+  unsent: number;
+  /** The same, less those that wait for something that a restored server may never get back. */
   pending: number;
   syncing: boolean;
   /** From 0 to 1 while a history of several pages comes in. */
@@ -25,7 +27,14 @@ export interface SyncStatus {
 /** Pushes and then pulls, one round at a time, and tries again after a failure. */
 export class Syncer {
   /** A new object after each change. */
-  status: SyncStatus = { online: null, pending: 0, syncing: false, progress: null, problem: null };
+  status: SyncStatus = {
+    online: null,
+    unsent: 0,
+    pending: 0,
+    syncing: false,
+    progress: null,
+    problem: null,
+  };
   readonly statusChanged = createListeners<SyncStatus>();
   /** Fires when the device has caught up with the server. */
   readonly caughtUp = createListeners();
@@ -57,7 +66,7 @@ export class Syncer {
   }
 
   async recountPending(): Promise<void> {
-    if (!this.isStopped) this.update({ pending: await countPending(this.store.db) });
+    if (!this.isStopped) this.update(await countUnsent(this.store.db));
   }
 
   /** For when the network is gone: a request on it could hang until long after another is back. */
