@@ -24,7 +24,7 @@ const save = ({ store }: TestDevice, groupId: string, title: string): Promise<Fi
   createFind(store, { groupId, fields: { type: "link", title } });
 
 const handedBack = async ({ store }: TestDevice): Promise<unknown[]> =>
-  (await listNotices(store)).map(({ lostText }) => lostText).toSorted();
+  (await listNotices(store)).map(({ lostText }) => lostText ?? "").toSorted();
 
 test("a refused find takes its reaction and comment along, and the words come back", async () => {
   await using group = await testGroup();

@@ -2,9 +2,9 @@ import { expect, test } from "bun:test";
 import type { PullReply } from "@finds/core/api/shapes";
 import type { Change } from "@finds/core/records/types";
 import * as fc from "fast-check";
-import { histories, play, settleDown } from "./testing/simulation/history";
+import { histories, mendMemberships, play, settleDown } from "./testing/simulation/history";
 import type { Step } from "./testing/simulation/history";
-import { expectConsistent } from "./testing/simulation/invariants";
+import { expectConsistent, expectRecovered } from "./testing/simulation/invariants";
 import { World } from "./testing/simulation/world";
 import type { Sabotage } from "./testing/simulation/world";
 
@@ -12,28 +12,48 @@ const HISTORIES = Number(process.env.HISTORIES ?? 60);
 const seed = Number(process.env.SEED ?? 1);
 const NO_TIME_LIMIT = 0;
 
-const endsConsistent = (sabotage?: Sabotage) => async (steps: Step[]) => {
-  const world = new World();
-  try {
-    await world.start(sabotage);
-    await play(world, steps);
-    await settleDown(world);
-    await expectConsistent(world);
-  } finally {
-    await world.stop();
-  }
-};
+const ends =
+  (check: (world: World) => Promise<void>, sabotage?: Sabotage) => async (steps: Step[]) => {
+    const world = new World();
+    try {
+      await world.start(sabotage);
+      await play(world, steps);
+      await settleDown(world);
+      await check(world);
+    } finally {
+      await world.stop();
+    }
+  };
 
 test.each(["memberships", "restores"] as const)(
   "six devices end up agreeing with the server, through faults and %s",
   (kind) =>
-    fc.assert(fc.property(histories(kind), endsConsistent()), { seed, numRuns: HISTORIES / 2 }),
+    fc.assert(fc.property(histories(kind), ends(expectConsistent)), {
+      seed,
+      numRuns: Math.ceil(HISTORIES / 3),
+    }),
+  NO_TIME_LIMIT,
+);
+
+async function expectMendable(world: World): Promise<void> {
+  await mendMemberships(world);
+  await settleDown(world);
+  await expectRecovered(world);
+}
+
+test(
+  "with both, new invites bring back what the remaining members saved",
+  () =>
+    fc.assert(fc.property(histories("memberships", "restores"), ends(expectMendable)), {
+      seed,
+      numRuns: Math.ceil(HISTORIES / 3),
+    }),
   NO_TIME_LIMIT,
 );
 
 test("a comment that a restore lost doesn't outlive its find on another device", async () => {
   const numbers = [0, 0, 0, 0];
-  await endsConsistent()([
+  await ends(expectConsistent)([
     { device: 0, act: "createFind", numbers },
     { device: 0, act: "comment", numbers },
     { device: 0, sync: "clean", afterRequests: 0 },
@@ -78,7 +98,7 @@ test.each<[string, Sabotage, RegExp]>([
   ],
   ["a write is acknowledged but not stored", acknowledgingUnstoredFinds, /an acknowledged write/],
 ])("the simulation fails when %s", async (_rule, sabotage, complaint) => {
-  const property = fc.property(histories("memberships"), endsConsistent(sabotage));
+  const property = fc.property(histories("memberships"), ends(expectConsistent, sabotage));
   const failure = await fc
     .assert(property, { seed: 1, numRuns: 200, endOnFailure: true })
     .catch((error: Error) => error.cause);

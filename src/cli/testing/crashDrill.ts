@@ -6,6 +6,7 @@ import type { SharedTables } from "@finds/core/db/schema";
 import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
 import { fieldOf } from "@finds/core/records/tables";
 import type { Version } from "@finds/core/records/types";
+import type { SearchQuery } from "@finds/core/search/query";
 import type { SearchResult } from "@finds/core/search/result";
 import { allPages } from "@finds/core/search/testing/allPages";
 import { bruteForce } from "@finds/core/search/testing/bruteForce";
@@ -50,7 +51,7 @@ function checkWrites(traffic: Traffic, held: Map<string, Version>): void {
     const find = held.get(String(fieldOf(record, "findId")));
     if (find?.deleted) assert(held.get(id)?.deleted, `${id} outlived its find`);
     else if (touched.has(id) && !deleted) assert(landed(record), `${id} went back in time`);
-    else assert.partialDeepStrictEqual(held.get(id), record);
+    else assert.partialDeepStrictEqual(held.get(id), record, `${id} was acknowledged, and lost`);
   }
   for (const push of traffic.unanswered) {
     assert(push.every(landed) || !push.some(landed), "A push was applied in part");
@@ -79,17 +80,33 @@ async function checkIndex(person: Person, dataDir: string, dice: Dice): Promise<
   await using db = openSqlite<SharedTables>(synchronousConnection(sqlite));
   assert.deepEqual(sqlite.query("pragma integrity_check").values(), [["ok"]]);
   const snapshot = await snapshotOf(db);
+  // Random queries alone could all miss, so two are sure to read the columns and the words.
+  const sure: SearchQuery[] = [
+    {},
+    { text: snapshot.finds.find(({ title }) => /^[a-z ]+$/i.test(title))?.title },
+  ];
   for (let count = 0; count < SEARCHES_PER_ROUND; count++) {
-    const query = { ...randomQuery(dice, snapshot, person.id), limit: 100 };
+    const query = { ...(sure[count] ?? randomQuery(dice, snapshot, person.id)), limit: 100 };
     const answer = await allPages(query, (page) =>
       person.ok<SearchResult>("POST", "/search", page),
     );
-    assert.deepEqual(answer, bruteForce(snapshot, person.id, query), JSON.stringify(query));
+    assert.deepEqual(
+      answer,
+      bruteForce(snapshot, person.id, query),
+      `The index differs from the rows on ${JSON.stringify(query)}`,
+    );
   }
 }
 
-/** Kills a real server amid pushes and uploads, and checks its data after each restart. */
-export async function crashDrill(kills: number, seed: number): Promise<DrillReport> {
+/**
+ * Kills a real server amid pushes and uploads, and checks its data after each restart.
+ * `sabotage` damages the data in between, to show that the drill notices.
+ */
+export async function crashDrill(
+  kills: number,
+  seed: number,
+  sabotage?: (databasePath: string) => void,
+): Promise<DrillReport> {
   using folder = scratchFolder();
   const dataDir = join(folder.path, "data");
   const dice = new Dice(seed);
@@ -109,6 +126,7 @@ export async function crashDrill(kills: number, seed: number): Promise<DrillRepo
       await server.stop("SIGKILL");
     });
     if (storedBytes(dataDir).includes("incoming")) killsMidUpload++;
+    sabotage?.(databasePath(dataDir));
 
     server = await spawnServer({ cwd: folder.path });
     ana = server.resume(ana);

@@ -1,4 +1,7 @@
+import { liveRecord, liveRecords } from "@finds/core/db/records";
+import { leaveGroup } from "@finds/core/device/actions/groups";
 import { Refusal } from "@finds/core/refusal";
+import { roleOf } from "@finds/core/rules/permissions";
 import * as fc from "fast-check";
 import { allRecords } from "../testGroup";
 import { offline, online } from "../testDevice";
@@ -20,8 +23,7 @@ export type Step = { device: number } & (
   | { event: "restart" | "release" | "echo" | "backup" | "restore" }
 );
 
-/** Restores and changes of membership are drawn apart: together they may rightly lose data. */
-export function histories(kind: "memberships" | "restores"): fc.Arbitrary<Step[]> {
+export function histories(...upheavals: ("memberships" | "restores")[]): fc.Arbitrary<Step[]> {
   const device = fc.nat(DEVICES - 1);
   const acting = (names: string[]): fc.Arbitrary<Step> =>
     fc.record({
@@ -47,13 +49,13 @@ export function histories(kind: "memberships" | "restores"): fc.Arbitrary<Step[]
       weight: 1,
       arbitrary: fc.record({ device, skewMs: fc.constantFrom(0, 30_000, 400 * DAY, -400 * DAY) }),
     },
-    {
+    ...upheavals.map((kind) => ({
       weight: 2,
       arbitrary:
         kind === "restores"
           ? events("backup", "restore")
           : acting([...Object.keys(MEMBERSHIP_ACTIONS), "invite", "invite", "remove"]),
-    },
+    })),
   );
   return fc.array(step, { maxLength: 120, size: "max" });
 }
@@ -138,6 +140,18 @@ export async function settleDown(world: World): Promise<void> {
       if (await device.syncer.sync()) continue;
       if (!(await device.sessions.read())) await world.signInAgain(device);
       await device.sync();
+    }
+  }
+}
+
+/** What the notice of a restore asks for: whoever lost a membership takes a new invite, or leaves. */
+export async function mendMemberships(world: World): Promise<void> {
+  for (const device of world.devices) {
+    const { db, userId } = device.store;
+    for (const { groupId } of await liveRecords(db, "memberships", "userId", [userId])) {
+      if (await roleOf(world.db, userId, groupId)) continue;
+      const group = await liveRecord(world.db, "groups", groupId);
+      await (group ? world.join(group, device) : leaveGroup(device.store, groupId));
     }
   }
 }

@@ -2,7 +2,7 @@ import { expect } from "bun:test";
 import { collectionTree } from "@finds/core/collections/tree";
 import { storedVersion } from "@finds/core/db/records";
 import type { Db } from "@finds/core/db/schema";
-import { countPending } from "@finds/core/device/outbox";
+import { countPending, countUnsent } from "@finds/core/device/outbox";
 import { LIMITS } from "@finds/core/records/limits";
 import { fieldOf, groupIdOf, TABLE_NAMES } from "@finds/core/records/tables";
 import type { Change } from "@finds/core/records/types";
@@ -21,7 +21,11 @@ const QUERIES: SearchQuery[] = [
   { reactions: [{ emoji: EMOJI[0]!, min: 1 }] },
 ];
 
-async function expectSameRows(server: Db, { store }: TestDevice): Promise<void> {
+async function expectSameRows(
+  server: Db,
+  { store }: TestDevice,
+  { mayHoldMore = false } = {},
+): Promise<void> {
   const memberships = await allRecords(server, "memberships");
   const groupIds = memberships
     .filter(({ userId }) => userId === store.userId)
@@ -35,11 +39,13 @@ async function expectSameRows(server: Db, { store }: TestDevice): Promise<void> 
         ? record.id === store.userId || people.includes(record.id)
         : groupIds.includes(groupIdOf({ table, record } as Change) ?? "") &&
           (table !== "readMarkers" || fieldOf(record, "userId") === store.userId);
-    const held = await allRecords(store.db, table);
+    const due = (await allRecords(server, table)).filter(isDue);
+    const dueIds = new Set(due.map(({ id }) => id));
     // A device also keeps the names of former members, as it last heard them.
-    expect({ [table]: table === "users" ? held.filter(isDue) : held }, "a device's rows").toEqual({
-      [table]: (await allRecords(server, table)).filter(isDue),
-    });
+    const held = (await allRecords(store.db, table)).filter((row) =>
+      mayHoldMore ? dueIds.has(row.id) : table !== "users" || isDue(row),
+    );
+    expect({ [table]: held }, "a device's rows").toEqual({ [table]: due });
   }
 }
 
@@ -102,5 +108,18 @@ export async function expectConsistent(world: World): Promise<void> {
     expect(await countPending(device.store.db), "a device's outbox").toBe(0);
     await expectSameRows(world.db, device);
     await expectSameSearches(world.db, device);
+  }
+}
+
+/**
+ * After both restores and changes of membership. What a removed person wrote since the backup
+ * can't return to the server, so the other devices may rightly hold more than it does.
+ */
+export async function expectRecovered(world: World): Promise<void> {
+  await expectCreatedKept(world);
+  await expectLegalTrees(world.db);
+  for (const device of world.devices) {
+    expect((await countUnsent(device.store.db)).pending, "a device's badge").toBe(0);
+    await expectSameRows(world.db, device, { mayHoldMore: true });
   }
 }
