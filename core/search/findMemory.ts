@@ -3,7 +3,7 @@ import type { Db } from "../db/schema";
 import type { Find } from "../records/types";
 import type { IndexedGroup } from "./tables";
 
-/** About 5 MB of usual finds. */
+/** About 10 MB of usual finds, with the words of their snippets. */
 const FINDS_IN_MEMORY = 10_000;
 
 export interface WantedFind {

@@ -29,14 +29,29 @@ function endOfMatch(text: string, word: Word, sought: SoughtWord): number {
   return end;
 }
 
+/** A text that is folded once, and split into words only if it may match. */
+export class Passage {
+  readonly text: string;
+  readonly folded: string;
+  private split: Word[] | undefined;
+
+  constructor(text: string) {
+    this.text = text;
+    this.folded = fold(text);
+  }
+
+  get words(): Word[] {
+    return (this.split ??= wordsOf(this.text));
+  }
+}
+
 /** In the order of the text. */
-export function occurrencesIn(text: string, terms: readonly Term[]): Occurrence[] {
+export function occurrencesIn(passage: Passage, terms: readonly Term[]): Occurrence[] {
+  const { text, folded } = passage;
   const occurrences: Occurrence[] = [];
-  // Most fields don't match at all, and folding is much quicker than splitting into words.
-  const folded = fold(text);
   const possible = terms.filter(([first]) => first && folded.includes(first.text));
   if (possible.length === 0) return occurrences;
-  wordsOf(text).forEach(({ start }, first, words) => {
+  passage.words.forEach(({ start }, first, words) => {
     for (const term of possible) {
       if (!term.every((sought, at) => fits(sought, words[first + at]))) continue;
       const last = term.length - 1;
@@ -74,5 +89,5 @@ export function spansOf(
 
 /** Splits text into the parts that the query matches and the rest. Joined, they are the text. */
 export function highlight(text: string, queryText: string): Span[] {
-  return spansOf(text, occurrencesIn(text, termsOf(queryText).required));
+  return spansOf(text, occurrencesIn(new Passage(text), termsOf(queryText).required));
 }

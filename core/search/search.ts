@@ -1,3 +1,4 @@
+import { z } from "zod";
 import type { Db } from "../db/schema";
 import { parseOrRefuse } from "../refusal";
 import { countByCollection } from "./collections";
@@ -20,6 +21,7 @@ import { tiersOf } from "./sorts";
 import { correctText } from "./text/correction";
 
 const DEFAULT_PAGE_SIZE = 20;
+const compiledSchema = z.compile(searchQuerySchema);
 
 /** A transaction is its own key, so what a search reads inside one is dropped with it. */
 const memories = new WeakMap<Db, SearchMemory>();
@@ -71,7 +73,7 @@ function inLibrary<Result>(
 
 /** Searches the groups that the person is a member of. Throws a refusal that names a bad field. */
 export async function search(db: Db, userId: string, query: SearchQuery): Promise<SearchResult> {
-  const valid = parseOrRefuse(searchQuerySchema, query);
+  const valid = parseOrRefuse(compiledSchema, query);
   return inLibrary(db, userId, (library) => answer(library, valid));
 }
 

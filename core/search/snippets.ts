@@ -1,6 +1,6 @@
 import type { Db } from "../db/schema";
 import type { Find } from "../records/types";
-import { occurrencesIn, spansOf } from "./highlight";
+import { occurrencesIn, Passage, spansOf } from "./highlight";
 import type { Snippet } from "./result";
 import { attachedFields, ownFields, withinLimit } from "./text/fields";
 import type { Field } from "./text/fields";
@@ -21,11 +21,20 @@ function excerptStart(text: string, match: number): number {
   return wholeCharacter(text, match - BEFORE_MATCH + space + 1);
 }
 
-function firstSnippet(fields: readonly Field[], terms: Term[], missing: Term[]): Snippet | null {
-  for (const { name, text } of fields) {
-    const occurrences = occurrencesIn(text, terms);
+type NamedPassage = [Field["name"], Passage];
+
+const passagesOf = (fields: readonly Field[]): NamedPassage[] =>
+  fields.map(({ name, text }) => [name, new Passage(text)]);
+
+/** Lasts as long as search remembers the record, so a find is split once while someone types. */
+const ownPassages = new WeakMap<Find, NamedPassage[]>();
+
+function firstSnippet(passages: NamedPassage[], terms: Term[], missing: Term[]): Snippet | null {
+  for (const [name, passage] of passages) {
+    const occurrences = occurrencesIn(passage, terms);
     const shown = occurrences.find(({ term }) => missing.includes(term));
     if (!shown) continue;
+    const { text } = passage;
     const from = excerptStart(text, shown.start);
     const to = wholeCharacter(text, Math.min(text.length, from + LENGTH));
     const spans = spansOf(text, occurrences, from, to);
@@ -47,15 +56,18 @@ export async function snippetsOf(
   const unexplained = new Map<string, Term[]>();
   for (const find of finds) {
     const inTitle =
-      terms.length > 1 ? occurrencesIn(find.title, terms).map(({ term }) => term) : [];
+      terms.length > 1 ? occurrencesIn(new Passage(find.title), terms).map(({ term }) => term) : [];
     const missing = terms.filter((term) => !inTitle.includes(term));
-    const snippet = firstSnippet(ownFields(find), terms, missing);
+    const own = ownPassages.get(find) ?? passagesOf(ownFields(find));
+    ownPassages.set(find, own);
+    const snippet = firstSnippet(own, terms, missing);
     if (snippet) snippets.set(find.id, snippet);
     else unexplained.set(find.id, missing);
   }
+  if (unexplained.size === 0) return snippets;
   const attached = await attachedFields(db, [...unexplained.keys()]);
   for (const [id, missing] of unexplained) {
-    snippets.set(id, firstSnippet(withinLimit(attached.get(id)), terms, missing));
+    snippets.set(id, firstSnippet(passagesOf(withinLimit(attached.get(id))), terms, missing));
   }
   return snippets;
 }

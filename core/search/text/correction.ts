@@ -7,14 +7,16 @@ import { letterCount } from "./words";
 const FEWEST_LETTERS = 4;
 
 /** One letter added, dropped or replaced, or two neighbours swapped. */
-function oneEditApart(first: string, second: string): boolean {
-  const [a, b] = [Array.from(first), Array.from(second)];
-  let at = 0;
-  while (at < a.length && a[at] === b[at]) at++;
-  const sameAfter = (inA: number, inB: number): boolean =>
-    a.slice(at + inA).join("") === b.slice(at + inB).join("");
-  if (a.length !== b.length) return a.length > b.length ? sameAfter(1, 0) : sameAfter(0, 1);
-  return sameAfter(1, 1) || (a[at] === b[at + 1] && a[at + 1] === b[at] && sameAfter(2, 2));
+function oneEditApart(a: readonly string[], b: readonly string[]): boolean {
+  let [start, endOfA, endOfB] = [0, a.length, b.length];
+  while (start < endOfA && a[start] === b[start]) start++;
+  while (endOfA > start && endOfB > start && a[endOfA - 1] === b[endOfB - 1]) {
+    endOfA--;
+    endOfB--;
+  }
+  const [inA, inB] = [endOfA - start, endOfB - start];
+  if (inA <= 1 && inB <= 1) return true;
+  return inA === 2 && inB === 2 && a[start] === b[start + 1] && a[start + 1] === b[start];
 }
 
 /** Undefined when the word starts some word of these groups, or has no neighbour there. */
@@ -23,9 +25,11 @@ async function commonestNeighbour(
   groups: readonly number[],
   word: string,
 ): Promise<string | undefined> {
-  const like = new Set(await textIndex.wordsLike(db, groups, word));
-  if ([...like].some((other) => other.startsWith(word))) return undefined;
-  const neighbours = [...like].filter((other) => oneEditApart(word, other)).sort(byCodePoint);
+  const like = await textIndex.wordsLike(db, groups, word);
+  if (like.some((other) => other.startsWith(word))) return undefined;
+  const letters = Array.from(word);
+  const near = like.filter((other) => oneEditApart(letters, Array.from(other)));
+  const neighbours = [...new Set(near)].sort(byCodePoint);
   if (neighbours.length < 2) return neighbours[0];
   const counts = await textIndex.findCounts(db, groups, neighbours);
   return neighbours[counts.indexOf(Math.max(...counts))];
