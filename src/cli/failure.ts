@@ -5,6 +5,8 @@ const EXPLANATIONS: Record<string, string> = {
   ENOSPC: FULL_DISK,
   EDQUOT: FULL_DISK,
   SQLITE_FULL: FULL_DISK,
+  // SQLite's answer when there is no room for the log's index, on opening a database.
+  SQLITE_IOERR_SHMSIZE: FULL_DISK,
   SQLITE_CORRUPT: DAMAGED,
   SQLITE_NOTADB: DAMAGED,
 };

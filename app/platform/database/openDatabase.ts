@@ -1,4 +1,5 @@
 import { statementCache } from "@finds/core/db/sqlite";
+import { Refusal } from "@finds/core/refusal";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import type { SQLiteBindValue } from "expo-sqlite";
 import type { DeviceDatabase } from "./deviceDatabase";
@@ -11,7 +12,17 @@ export async function openDatabase(name: string | null): Promise<DeviceDatabase>
     // It would also finalize FTS5's own statements, which SQLite then frees a second time.
     finalizeUnusedStatementsBeforeClosing: false,
   });
-  await database.execAsync("pragma journal_mode = wal; pragma secure_delete = fast");
+  try {
+    await database.execAsync("pragma journal_mode = wal; pragma secure_delete = fast");
+  } catch (error) {
+    await database.closeAsync();
+    // With no room for the log's index, SQLite says only "disk I/O error".
+    if (!/disk I\/O error|disk is full/.test(String(error))) throw error;
+    throw new Refusal(
+      "storage_full",
+      "Finds can't open its storage. If this device is out of space, free some and try again.",
+    );
+  }
   const statements = statementCache(
     (sql) => database.prepareSync(sql),
     (statement) => statement.finalizeSync(),
