@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import { homedir } from "node:os";
 import { readSettings } from "./env";
 
 test("nothing has to be set, and blank means unset", () => {
@@ -18,9 +19,17 @@ test("lists and addresses are tidied", () => {
   });
 });
 
+test("a level may be in capitals, and a folder may start at the home folder", () => {
+  expect(readSettings({ LOG_LEVEL: "WARN ", DATA_DIR: "~/finds" })).toMatchObject({
+    LOG_LEVEL: "warn",
+    DATA_DIR: `${homedir()}/finds`,
+  });
+});
+
 test("one error names every bad setting, and repeats no password", () => {
   const bad = {
     PORT: "80a",
+    LOG_LEVEL: "loud",
     PUBLIC_URL: "https://example.org/finds",
     SMTP_URL: "user:hunter2@mail.example.org",
     TRUSTED_PROXIES: "10.0.0.0/33",

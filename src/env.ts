@@ -1,4 +1,5 @@
 import { isIP } from "node:net";
+import { homedir } from "node:os";
 import { cleanEnv, EnvError, makeValidator, str } from "envalid";
 
 const wholeNumber = (max: number) =>
@@ -20,6 +21,16 @@ const origin = makeValidator<string>((input) => {
   if (url && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`) return url.origin;
   throw new EnvError("must be an address without a path, such as https://finds.example.org");
 });
+
+/** A shell expands the `~`, but a `.env` file or a service manager doesn't. */
+const folder = makeValidator<string>((input) => input.replace(/^~(?=\/|$)/, () => homedir()));
+
+const oneOf = (...choices: string[]) =>
+  makeValidator<string>((input) => {
+    const choice = input.trim().toLowerCase();
+    if (choices.includes(choice)) return choice;
+    throw new EnvError(`must be one of ${choices.join(", ")}`);
+  });
 
 const commaSeparated = (input: string): string[] =>
   input
@@ -44,7 +55,7 @@ export const SETTINGS = {
     default: undefined,
     desc: "Address that people open, used in mail and invites; made from HOST and PORT if unset",
   }),
-  DATA_DIR: str({ default: "./data", desc: "Folder for the database and uploaded files" }),
+  DATA_DIR: folder({ default: "./data", desc: "Folder for the database and uploaded files" }),
   SMTP_URL: addressWith(
     "smtp",
     "smtps",
@@ -75,9 +86,14 @@ export const SETTINGS = {
     default: [],
     desc: "host:port pairs that link previews may fetch although they are private",
   }),
-  LOG_LEVEL: str({
+  LOG_LEVEL: oneOf(
+    "debug",
+    "info",
+    "warn",
+    "error",
+    "silent",
+  )({
     default: "info",
-    choices: ["debug", "info", "warn", "error", "silent"],
     desc: "info logs one line per request, warn only trouble",
   }),
 };

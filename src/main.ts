@@ -42,6 +42,6 @@ try {
   await run(process.argv.slice(2));
   process.exit(0);
 } catch (error) {
-  console.error(process.env.LOG_LEVEL === "debug" ? error : describeFailure(error));
+  console.error(process.env.LOG_LEVEL?.toLowerCase() === "debug" ? error : describeFailure(error));
   process.exit(1);
 }

@@ -1,5 +1,7 @@
 import { join } from "node:path";
+import { parseOrRefuse } from "@finds/core/refusal";
 import { z } from "zod";
+import { describeFailure } from "../cli/failure";
 import { flush } from "../files/flush";
 
 const MANIFEST_FILE = "manifest.json";
@@ -8,7 +10,7 @@ const sha256 = z.hash("sha256");
 
 const manifestShape = z.object({
   release: z.string(),
-  madeAt: z.iso.datetime(),
+  madeAt: z.string(),
   database: sha256,
   /** By file id. */
   files: z.record(z.guid(), sha256),
@@ -31,11 +33,14 @@ export async function writeManifest(folder: string, manifest: Manifest): Promise
 }
 
 export async function readManifest(folder: string): Promise<Manifest> {
+  const file = Bun.file(join(folder, MANIFEST_FILE));
+  if (!(await file.exists())) {
+    throw new Error(`${folder} isn't a complete backup: it has no ${MANIFEST_FILE}.`);
+  }
   try {
-    return manifestShape.parse(await Bun.file(join(folder, MANIFEST_FILE)).json());
+    return parseOrRefuse(manifestShape, await file.json());
   } catch (error) {
-    throw new Error(`${folder} isn't a complete backup: it has no readable ${MANIFEST_FILE}.`, {
-      cause: error,
-    });
+    const fault = `${file.name} can't be read (${describeFailure(error)})`;
+    throw new Error(`The backup is damaged, so nothing was restored: ${fault}.`, { cause: error });
   }
 }

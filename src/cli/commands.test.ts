@@ -100,6 +100,12 @@ describe("backup and restore", () => {
     expect((await pullAll(server.resume(ana))).changes.files).toHaveLength(2);
   });
 
+  test("a damaged manifest isn't taken for a missing one", async () => {
+    mkdirSync(inFolder("kept"));
+    writeFileSync(inFolder("kept/manifest.json"), '{"release": "0.1.0", "madeAt": "Monday"}');
+    await expectOneLine(finds("restore kept"), "manifest.json can't be read (database: ");
+  });
+
   test("a backup overwrites nothing, and a failed one leaves nothing", async () => {
     await expectOneLine(finds("backup kept"), "There is no Finds data");
     await backedUp();
