@@ -37,7 +37,7 @@ const DOCUMENT =
 
 /** Types that no browser runs as a page. Every `+xml` type can be one, SVG included. */
 const INERT =
-  /^(image\/(jpeg|png|gif|webp|avif|bmp|hei[cf])|(audio|video)\/[\w.-]+|application\/pdf|text\/plain)$/;
+  /^(image\/(jpeg|png|gif|webp|avif|bmp|tiff|hei[cf])|(audio|video)\/[\w.-]+|application\/pdf|text\/(plain|csv|vcard))$/;
 
 export const isPicture = (mime: string): boolean => mime.startsWith("image/");
 

@@ -1,3 +1,5 @@
+import { buf as crc32 } from "crc-32";
+
 const GPS_DIRECTORY_TAG = 0x8825;
 const ENTRY_BYTES = 12;
 /** Bytes per value, by TIFF type number. */
@@ -49,21 +51,12 @@ function eraseXmpPosition(bytes: Uint8Array): void {
   }
 }
 
-function crc32(bytes: Uint8Array): number {
-  let crc = -1;
-  for (const byte of bytes) {
-    crc ^= byte;
-    for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
-  }
-  return ~crc >>> 0;
-}
-
 function mendPngChecksums(bytes: Uint8Array): void {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   for (let chunk = 8; chunk + 12 <= bytes.length;) {
     const end = chunk + 8 + view.getUint32(chunk);
     if (end + 4 <= bytes.length && /eXIf|iTXt/.test(textAt(bytes, chunk + 4, 4))) {
-      view.setUint32(end, crc32(bytes.subarray(chunk + 4, end)));
+      view.setInt32(end, crc32(bytes.subarray(chunk + 4, end)));
     }
     chunk = end + 4;
   }

@@ -36,7 +36,7 @@ export function transferWithSession(
 
     // A phone's downloader reports the status alone.
     if (reply.status === 401) {
-      throw new ServerRefusal(401, { code: "unauthorised", message: "Sign in again." });
+      throw new ServerRefusal(401, { code: "unauthorized", message: "Sign in again." });
     }
     if (reply.status >= 300) throw failureOf(reply.status, jsonIn(reply.body));
     return reply;

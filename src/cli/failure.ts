@@ -1,21 +1,18 @@
-const FULL_DISK = "The disk is full. Free some space and try again.";
-const DAMAGED = 'The database is damaged. Bring back a backup with "finds restore".';
-
-const EXPLANATIONS: Record<string, string> = {
-  ENOSPC: FULL_DISK,
-  EDQUOT: FULL_DISK,
-  SQLITE_FULL: FULL_DISK,
-  // SQLite's answer when there is no room for the log's index, on opening a database.
-  SQLITE_IOERR_SHMSIZE: FULL_DISK,
-  SQLITE_CORRUPT: DAMAGED,
-  SQLITE_NOTADB: DAMAGED,
-};
+/** The last is SQLite's answer when there is no room for its log's index, on opening a database. */
+const FULL_DISK_CODES = ["ENOSPC", "EDQUOT", "SQLITE_FULL", "SQLITE_IOERR_SHMSIZE"];
+const DAMAGE_CODES = ["SQLITE_CORRUPT", "SQLITE_NOTADB"];
 
 export function errorCode(error: unknown): string {
   return error instanceof Error && "code" in error ? String(error.code) : "";
 }
 
+export const isFullDisk = (error: unknown): boolean => FULL_DISK_CODES.includes(errorCode(error));
+
 /** What the operator reads in place of a stack trace. */
 export function describeFailure(error: unknown): string {
-  return EXPLANATIONS[errorCode(error)] ?? (error instanceof Error ? error.message : String(error));
+  if (isFullDisk(error)) return "The disk is full. Free some space and try again.";
+  if (DAMAGE_CODES.includes(errorCode(error))) {
+    return 'The database is damaged. Bring back a backup with "finds restore".';
+  }
+  return error instanceof Error ? error.message : String(error);
 }

@@ -1,10 +1,8 @@
 import { liveRecord } from "@finds/core/db/records";
 import type { Db } from "@finds/core/db/schema";
-import type { Records } from "@finds/core/records/types";
+import type { FileRecord } from "@finds/core/records/types";
 import { Refusal } from "@finds/core/refusal";
 import { authorOf, notAMember, roleOf } from "@finds/core/rules/permissions";
-
-export type FileRecord = Records["files"];
 
 export async function fileToRead(db: Db, userId: string, id: string): Promise<FileRecord> {
   const file = await liveRecord(db, "files", id);
