@@ -1,3 +1,4 @@
+import type { Locator } from "@playwright/test";
 import type { Person } from "../support/person";
 import { expect, expectAccessible, test } from "../support/test";
 import {
@@ -205,4 +206,32 @@ test("the banner shows while the server is slow, over the device's answer", asyn
   answers.resolve();
   await expect(page.getByText("Searching this device")).toBeHidden();
   await expectFinds(page, ["Flea market"]);
+});
+
+test("results fill any window, go on to the last find, and restart at the top", async ({
+  newPerson,
+  openDevice,
+}) => {
+  const ana = await newPerson("Ana");
+  const { id } = await ana.createGroup("New flat");
+  for (let n = 1; n <= 45; n++) await ana.addFind(id, { title: `Lamp no. ${n}.`, foundAt: 99 - n });
+  const { page } = await openDevice(ana, { path: "/search" });
+  const lamp = (n: number): Locator => cards(page).filter({ hasText: `Lamp no. ${n}.` });
+  await expectCount(page, 45);
+
+  await page.setViewportSize({ width: 390, height: 3200 });
+  await expect(lamp(25)).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await searchBox(page).fill("lam");
+  await expect(page.getByTestId("results:lam")).toBeVisible();
+  await lamp(1).focus();
+  for (let n = 2; n <= 45; n++) {
+    await expect(lamp(n)).toBeAttached();
+    await page.keyboard.press("Tab");
+    await expect(lamp(n)).toBeFocused();
+  }
+
+  await searchBox(page).fill("lamp");
+  await expect(lamp(1)).toBeInViewport({ ratio: 1 });
 });

@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { LinkedText } from "@/components/chat/LinkedText";
 import { FindCard } from "@/components/finds/FindCard";
+import { useCardLookups } from "@/components/finds/useCardLookups";
 import { PlaceMap } from "@/components/map/PlaceMap";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
@@ -81,6 +82,7 @@ function Heading({ detail: { event } }: { detail: EventDetail }): ReactNode {
 
 function AttachedFinds({ detail: { event, hits, findIds } }: { detail: EventDetail }): ReactNode {
   const { store } = useDevice();
+  const lookups = useCardLookups();
   const [isPicking, setPicking] = useState(false);
   const toggle = (findId: string, isChosen: boolean): void =>
     void changeAttachments(store, event.id, { [isChosen ? "attach" : "detach"]: [findId] }).catch(
@@ -94,7 +96,7 @@ function AttachedFinds({ detail: { event, hits, findIds } }: { detail: EventDeta
         action={<Button variant="plain" label="Attach finds" onPress={() => setPicking(true)} />}
       />
       {hits.map((hit) => (
-        <FindCard key={hit.find.id} hit={hit} />
+        <FindCard key={hit.find.id} hit={hit} lookups={lookups} />
       ))}
       {hits.length === 0 && (
         <Text color="quietText">Attach the tickets, places or links that go with it.</Text>

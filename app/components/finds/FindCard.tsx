@@ -1,25 +1,20 @@
-import { readableDomain } from "@finds/core/links/readableDomain";
 import { space } from "@finds/core/look/tokens";
-import { formatPrice } from "@finds/core/money/prices";
 import type { Find } from "@finds/core/records/types";
-import { highlight } from "@finds/core/search/highlight";
-import type { Hit, Snippet, Span } from "@finds/core/search/result";
-import { format } from "date-fns/format";
-import { isThisYear } from "date-fns/isThisYear";
+import type { Hit } from "@finds/core/search/result";
 import { router } from "expo-router";
 import { memo } from "react";
 import type { ReactNode } from "react";
-import { StyleSheet, Text as InlineText, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
-import { useTheme } from "@/context/theme";
-import { FIND_KINDS } from "./findKinds";
+import { cardLines } from "./cardLines";
+import { CardTexts } from "./CardTexts";
 import { FindPicture } from "./FindPicture";
-import { RetryUploadButton, StatusBadge, useFindStatus } from "./FindStatus";
-import { useUserNames } from "./useUserNames";
+import { RetryUploadButton, StatusBadge, statusOf } from "./FindStatus";
+import type { CardLookups } from "./useCardLookups";
 
 interface FindCardProps {
   hit: Hit;
+  lookups: CardLookups;
   queryText?: string;
   /** Defaults to opening the find, which pulls first if it isn't on the device yet. */
   onPress?: (find: Find) => void;
@@ -27,50 +22,15 @@ interface FindCardProps {
 }
 
 const PICTURE_SIZE = 72;
-const MOST_REACTIONS = 4;
-const SNIPPET_LABELS: Record<Snippet["field"], string> = {
-  tags: "Tag",
-  brand: "Brand",
-  placeName: "Place",
-  fileName: "File",
-  url: "Link",
-  note: "Note",
-  comments: "Comment",
-};
+/** The picture with the card's padding and border. */
+export const LEAST_CARD_HEIGHT = PICTURE_SIZE + 2 * (space.lg + 1);
 
 const openFind = ({ id }: Find): void => router.push(`/finds/${id}`);
-const joined = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(" · ");
-
-function distanceLabel(km: number): string {
-  if (km < 0.995) return `${Math.round(km * 100) * 10} m`;
-  return `${km < 10 ? km.toFixed(1) : Math.round(km)} km`;
-}
-
-function Marked({ spans }: { spans: Span[] }): ReactNode {
-  const { colors } = useTheme();
-  const mark = { backgroundColor: colors.highlight, color: colors.text };
-  return spans.map(({ text, match }, index) =>
-    match ? (
-      <InlineText key={index} style={mark}>
-        {text}
-      </InlineText>
-    ) : (
-      text
-    ),
-  );
-}
 
 export const FindCard = memo(function FindCard(props: FindCardProps): ReactNode {
-  const { hit, queryText, onPress = openFind, onLongPress } = props;
-  const { find, snippet, reactions, distanceKm } = hit;
-  const status = useFindStatus(find);
-  const finder = useUserNames()[find.foundById];
-  const price =
-    find.priceMinor !== null && find.currency && formatPrice(find.priceMinor, find.currency);
-  const place = find.placeName !== find.title && find.placeName;
-  const origin = joined(find.brand, find.domain && readableDomain(find.domain), place);
-  const date = format(find.foundAt, isThisYear(find.foundAt) ? "d MMM" : "d MMM yyyy");
+  const { hit, lookups, queryText, onPress = openFind, onLongPress } = props;
+  const { find } = hit;
+  const status = statusOf(find, lookups.unsent);
 
   return (
     <View>
@@ -81,31 +41,10 @@ export const FindCard = memo(function FindCard(props: FindCardProps): ReactNode 
         onLongPress={onLongPress && (() => onLongPress(find))}
       >
         <FindPicture find={find} size={PICTURE_SIZE} />
-        <View style={styles.texts}>
-          <Text variant="strong" numberOfLines={2}>
-            {queryText ? <Marked spans={highlight(find.title, queryText)} /> : find.title}
-          </Text>
-          {snippet && (
-            <Text variant="caption" color="quietText" numberOfLines={2}>
-              {SNIPPET_LABELS[snippet.field]}: <Marked spans={snippet.spans} />
-            </Text>
-          )}
-          <Text variant="caption" color="quietText" numberOfLines={1}>
-            {price ? <Text variant="label">{price}</Text> : null}
-            {price ? origin && ` · ${origin}` : origin || FIND_KINDS[find.type].label}
-          </Text>
-          <Text variant="caption" color="quietText" numberOfLines={1}>
-            {joined(distanceKm !== null && distanceLabel(distanceKm), finder, date)}
-          </Text>
-          {(reactions.length > 0 || status !== "synced") && (
-            <View style={styles.footer}>
-              {reactions.slice(0, MOST_REACTIONS).map(({ emoji, count }) => (
-                <Text key={emoji} variant="caption">{`${emoji} ${count}`}</Text>
-              ))}
-              <StatusBadge find={find} status={status} />
-            </View>
-          )}
-        </View>
+        <CardTexts
+          lines={cardLines(hit, lookups.names[find.foundById], queryText)}
+          badge={status !== "synced" && <StatusBadge find={find} status={status} />}
+        />
       </Card>
       {status === "failed" && find.fileId && (
         <RetryUploadButton fileId={find.fileId} style={styles.retry} />
@@ -116,7 +55,5 @@ export const FindCard = memo(function FindCard(props: FindCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: space.md },
-  texts: { flex: 1, gap: 2 },
-  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
   retry: { position: "absolute", right: space.xs, bottom: space.xs },
 });

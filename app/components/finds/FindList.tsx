@@ -15,6 +15,7 @@ import { localQueryOptions } from "@/hooks/useLocalQuery";
 import { FindCard } from "./FindCard";
 import { SortBar } from "./SortBar";
 import type { ListSort } from "./SortBar";
+import { useCardLookups } from "./useCardLookups";
 
 interface FindListProps {
   groupId: string;
@@ -33,6 +34,7 @@ const Gap = (): ReactNode => <View style={styles.gap} />;
 
 export function FindList({ groupId, collectionId, header, empty }: FindListProps): ReactNode {
   const { store } = useDevice();
+  const lookups = useCardLookups();
   const [sort, setSort] = useState<ListSort>("newest");
   const [moving, setMoving] = useState<Find | null>(null);
   const query: SearchQuery = {
@@ -65,7 +67,7 @@ export function FindList({ groupId, collectionId, header, empty }: FindListProps
       <FlashList
         data={hits}
         keyExtractor={(hit) => hit.find.id}
-        renderItem={({ item }) => <FindCard hit={item} onLongPress={setMoving} />}
+        renderItem={({ item }) => <FindCard hit={item} lookups={lookups} onLongPress={setMoving} />}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={
           <View>

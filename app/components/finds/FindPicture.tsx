@@ -2,7 +2,7 @@ import { readThumbnail } from "@finds/core/device/reads/finds";
 import { radius } from "@finds/core/look/tokens";
 import type { Find } from "@finds/core/records/types";
 import { Image } from "expo-image";
-import { useState } from "react";
+import { memo, useState } from "react";
 import type { ReactNode } from "react";
 import { IconTile } from "@/components/ui/Icon";
 import { useTheme } from "@/context/theme";
@@ -16,7 +16,7 @@ interface PictureProps {
 }
 
 /** Falls back to the type's icon, also when the picture can't be loaded. */
-export function Picture({ type, uri, size }: PictureProps): ReactNode {
+export const Picture = memo(function Picture({ type, uri, size }: PictureProps): ReactNode {
   const { colors } = useTheme();
   const [brokenUri, setBrokenUri] = useState<string>();
   if (!uri || uri === brokenUri) return <IconTile name={FIND_KINDS[type].icon} size={size} />;
@@ -35,7 +35,7 @@ export function Picture({ type, uri, size }: PictureProps): ReactNode {
       }}
     />
   );
-}
+});
 
 function Thumbnail({ fileId, uri, ...rest }: PictureProps & { fileId: string }): ReactNode {
   const { data } = useLocalQuery(["thumbnail", fileId], ["files"], (store) =>

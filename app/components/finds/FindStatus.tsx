@@ -19,17 +19,21 @@ import { useTransfers } from "./useTransfers";
 
 export type FindStatus = "synced" | "pending" | "uploading" | "failed";
 
-function statusOf({ id, fileId }: Find, { findIds, uploads }: UnsentFinds): FindStatus {
+export function statusOf({ id, fileId }: Find, unsent: UnsentFinds | undefined): FindStatus {
+  if (!unsent) return "synced";
+  const { findIds, uploads } = unsent;
   const upload = fileId && uploads[fileId];
   if (upload === "failed") return "failed";
   if (findIds[id]) return "pending";
   return upload === "pending" ? "uploading" : "synced";
 }
 
-/** All cards share one read. */
+export function useUnsentFinds(): UnsentFinds | undefined {
+  return useLocalQuery(["unsentFinds"], ["outbox", "uploads"], readUnsentFinds).data;
+}
+
 export function useFindStatus(find: Find): FindStatus {
-  const { data } = useLocalQuery(["unsentFinds"], ["outbox", "uploads"], readUnsentFinds);
-  return data ? statusOf(find, data) : "synced";
+  return statusOf(find, useUnsentFinds());
 }
 
 function Badge({ icon, label, tone }: { icon: IconName; label: string; tone: Tone }): ReactNode {

@@ -1,7 +1,9 @@
 import { readUserNames } from "@finds/core/device/reads/finds";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
 
-/** Names by user id, former members included. One read serves every card. */
+const NO_NAMES = {};
+
+/** Names by user id, former members included. */
 export function useUserNames(): Record<string, string> {
-  return useLocalQuery(["userNames"], ["users"], readUserNames).data ?? {};
+  return useLocalQuery(["userNames"], ["users"], readUserNames).data ?? NO_NAMES;
 }

@@ -1,44 +1,23 @@
 import { space } from "@finds/core/look/tokens";
-import type { Filter, SearchState } from "@finds/core/search/language/filters";
-import type { ChipName } from "@finds/core/search/language/labels";
-import type { ReadingContext } from "@finds/core/search/language/qualifiers";
+import type { Filter } from "@finds/core/search/language/filters";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { Results } from "./Results";
+import { useSearch } from "./SearchContext";
 import { FilterSheet } from "./sheets/FilterSheet";
 import { SortSheet } from "./sheets/SortSheet";
 import { TipsSheet } from "./sheets/TipsSheet";
 import { useAnswer } from "./useAnswer";
 
-export type SheetName = ChipName | "sort" | "tips";
-
-interface AnswerPaneProps {
-  state: SearchState;
-  context: ReadingContext;
-  sheet: SheetName | null;
-  onOpenSheet: (sheet: SheetName) => void;
-  onCloseSheet: () => void;
-  onPick: (state: SearchState) => void;
-  onChange: (filters: Filter[]) => void;
-  onOpenFind: (findId: string, state: SearchState) => void;
-}
-
 /** Whatever depends on the answer lives here, so that an answer doesn't draw the box again. */
-export function AnswerPane(props: AnswerPaneProps): ReactNode {
-  const {
-    state,
-    context,
-    sheet,
-    onOpenSheet,
-    onCloseSheet: onClose,
-    onPick,
-    onChange,
-    onOpenFind,
-  } = props;
+export function AnswerPane(): ReactNode {
+  const { controls, sheet, openSheet, closeSheet: onClose, openFind } = useSearch();
+  const { state, context, edit, show } = controls;
   const { online } = useSyncStatus();
   const answer = useAnswer(state, context.today);
+  const onChange = (filters: Filter[]): void => edit((box) => ({ ...box, filters }));
   const editing = { state, onChange, onClose };
   return (
     <>
@@ -50,7 +29,12 @@ export function AnswerPane(props: AnswerPaneProps): ReactNode {
           style={styles.banner}
         />
       )}
-      <Results {...{ answer, context, onPick, onOpenSheet, onOpenFind }} />
+      <Results
+        {...{ answer, context }}
+        onPick={show}
+        onOpenSheet={openSheet}
+        onOpenFind={openFind}
+      />
       {sheet === "tips" ? (
         <TipsSheet onClose={onClose} />
       ) : sheet === "sort" ? (

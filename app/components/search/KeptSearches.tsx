@@ -1,6 +1,6 @@
 import { space } from "@finds/core/look/tokens";
 import type { SearchState } from "@finds/core/search/language/filters";
-import { forgetSearches, keepSearch, keptSearches } from "@finds/core/search/language/history";
+import { forgetSearches, keptSearches } from "@finds/core/search/language/history";
 import type { KeptSearch } from "@finds/core/search/language/history";
 import { searchLabel } from "@finds/core/search/language/labels";
 import { printSearch } from "@finds/core/search/language/print";
@@ -10,11 +10,11 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { showError, showToast } from "@/components/ui/Toast";
+import { showError } from "@/components/ui/Toast";
 import { useDevice } from "@/context/device";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
 
-function useKeptSearches(): KeptSearch[] {
+export function useKeptSearches(): KeptSearch[] {
   return useLocalQuery(["keptSearches"], ["settings"], ({ db }) => keptSearches(db)).data ?? [];
 }
 
@@ -51,28 +51,6 @@ export function KeptSearches({ vocabulary, onPick }: KeptSearchesProps): ReactNo
         );
       })}
     </Card>
-  );
-}
-
-export function SaveSearchButton({ state }: { state: SearchState }): ReactNode {
-  const { store } = useDevice();
-  const printed = printSearch(state);
-  const isSaved = useKeptSearches().some(
-    (kept) => kept.saved && printSearch(kept.state) === printed,
-  );
-
-  async function toggle(): Promise<void> {
-    await keepSearch(store, state, !isSaved);
-    showToast(isSaved ? "Search no longer saved" : "Search saved on this device");
-  }
-
-  return (
-    <IconButton
-      icon={isSaved ? "star" : "star-outline"}
-      label={isSaved ? "Unsave search" : "Save search"}
-      color={isSaved ? "accentText" : "text"}
-      onPress={() => void toggle().catch(showError)}
-    />
   );
 }
 

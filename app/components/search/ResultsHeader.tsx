@@ -3,6 +3,7 @@ import type { SearchState } from "@finds/core/search/language/filters";
 import { findsLabel, SORT_LABELS, unjudgedLabels } from "@finds/core/search/language/labels";
 import { sortOf } from "@finds/core/search/language/toQuery";
 import type { SearchResult } from "@finds/core/search/result";
+import { memo } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
@@ -12,28 +13,35 @@ import { Touchable } from "@/components/ui/Touchable";
 interface ResultsHeaderProps {
   state: SearchState;
   result: SearchResult;
-  onSort: () => void;
+  onOpenSheet: (sheet: "sort") => void;
 }
 
+const SortButton = memo(function SortButton(props: {
+  sort: string;
+  onOpen: (sheet: "sort") => void;
+}) {
+  const { sort, onOpen } = props;
+  return (
+    <Touchable aria-label={`Sort: ${sort}`} style={styles.sort} onPress={() => onOpen("sort")}>
+      <Icon name="swap-vertical" size={16} color="accentText" />
+      <Text variant="label" color="accentText">
+        {sort}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** The count and the order, then whatever the search changed or couldn't judge. */
-export function ResultsHeader({ state, result, onSort }: ResultsHeaderProps): ReactNode {
+export function ResultsHeader({ state, result, onOpenSheet }: ResultsHeaderProps): ReactNode {
   const { total, correctedText, unjudged } = result;
-  const sort = SORT_LABELS[sortOf(state)];
   const notes = unjudged ? unjudgedLabels(unjudged) : [];
   return (
-    <View>
+    <>
       <View testID={`results:${state.text}`} style={styles.line}>
         <Text role="status" aria-live="polite" variant="label" color="quietText">
           {findsLabel(total)}
         </Text>
-        {total > 0 && (
-          <Touchable aria-label={`Sort: ${sort}`} style={styles.sort} onPress={onSort}>
-            <Icon name="swap-vertical" size={16} color="accentText" />
-            <Text variant="label" color="accentText">
-              {sort}
-            </Text>
-          </Touchable>
-        )}
+        {total > 0 && <SortButton sort={SORT_LABELS[sortOf(state)]} onOpen={onOpenSheet} />}
       </View>
       {correctedText !== null && total > 0 && (
         <Text style={styles.note}>
@@ -45,7 +53,7 @@ export function ResultsHeader({ state, result, onSort }: ResultsHeaderProps): Re
           {notes.join(" · ")}
         </Text>
       )}
-    </View>
+    </>
   );
 }
 

@@ -1,29 +1,34 @@
 import { space } from "@finds/core/look/tokens";
 import type { Completion } from "@finds/core/search/language/completion";
-import type { SearchState } from "@finds/core/search/language/filters";
-import type { ChipName } from "@finds/core/search/language/labels";
 import { offersIn } from "@finds/core/search/language/phrases";
 import { readBox, submitBox, typeInto } from "@finds/core/search/language/typing";
 import { SEARCH_LIMITS } from "@finds/core/search/query";
-import { useRef } from "react";
+import { memo, useCallback, useRef } from "react";
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import type { TextInput } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
 import { Completions } from "./Completions";
 import { FilterChips } from "./FilterChips";
 import { Offers } from "./Offers";
-import type { SearchBoxControls } from "./useSearchBox";
+import { useSearch } from "./SearchContext";
 
-interface SearchFieldProps {
-  controls: SearchBoxControls;
-  onOpenChip: (chip: ChipName) => void;
-  onSubmit: (state: SearchState) => void;
-}
+const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }) {
+  return (
+    <IconButton
+      icon="close-circle"
+      label="Clear search"
+      color="quietText"
+      style={styles.clear}
+      onPress={onPress}
+    />
+  );
+});
 
 /** The box, and under it the filter chips or, while a qualifier is being typed, its completions. */
-export function SearchField({ controls, onOpenChip, onSubmit }: SearchFieldProps): ReactNode {
+export function SearchField(): ReactNode {
+  const { controls, openSheet, remember } = useSearch();
   const { box, open, problems, context, edit, show } = controls;
   const input = useRef<TextInput>(null);
   const firstCompletion = useRef<Completion | undefined>(undefined);
@@ -33,11 +38,16 @@ export function SearchField({ controls, onOpenChip, onSubmit }: SearchFieldProps
   function submit(): void {
     const submitted = submitBox(box, firstCompletion.current?.filters, context);
     edit(submitted);
-    onSubmit(readBox(submitted, context).state);
+    remember(readBox(submitted, context).state);
   }
 
+  const clear = useCallback(() => {
+    show({ text: "", filters: [] });
+    input.current?.focus();
+  }, [show]);
+
   return (
-    <View style={styles.top}>
+    <>
       <TextField
         ref={input}
         role="searchbox"
@@ -61,20 +71,7 @@ export function SearchField({ controls, onOpenChip, onSubmit }: SearchFieldProps
         }
         hint={unread && `“${unread.raw}” is searched as text. ${unread.problem}.`}
         style={styles.field}
-        trailing={
-          (box.typed !== "" || box.filters.length > 0) && (
-            <IconButton
-              icon="close-circle"
-              label="Clear search"
-              color="quietText"
-              style={styles.clear}
-              onPress={() => {
-                show({ text: "", filters: [] });
-                input.current?.focus();
-              }}
-            />
-          )
-        }
+        trailing={(box.typed !== "" || box.filters.length > 0) && <ClearButton onPress={clear} />}
       />
       {open?.qualifier && (
         <Completions
@@ -84,18 +81,13 @@ export function SearchField({ controls, onOpenChip, onSubmit }: SearchFieldProps
           onTaken={() => input.current?.focus()}
         />
       )}
-      {/* Hidden rather than unmounted: bringing twelve chips back would stall a keystroke. */}
-      <View style={open?.qualifier && styles.hidden}>
-        <FilterChips onOpen={onOpenChip} />
-      </View>
+      <FilterChips isHidden={Boolean(open?.qualifier)} onOpen={openSheet} />
       {offers.length > 0 && <Offers offers={offers} controls={controls} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { paddingTop: 2 },
-  field: { marginHorizontal: space.lg, marginBottom: space.xs },
+  field: { marginHorizontal: space.lg, marginTop: 2, marginBottom: space.xs },
   clear: { marginRight: -space.sm },
-  hidden: { display: "none" },
 });

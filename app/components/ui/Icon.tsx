@@ -1,5 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { radius } from "@finds/core/look/tokens";
+import { memo } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useTheme } from "@/context/theme";
@@ -15,10 +16,10 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the name. */
-export function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
 
 interface IconTileProps {
   name: IconName;

@@ -35,6 +35,9 @@ interface Round {
   confirmed: boolean;
 }
 
+/** Without a reason, aborting makes an error with a stack trace on every keystroke. */
+const ENDED = "The round has ended";
+
 type Ask = (query: SearchQuery) => Promise<SearchResult>;
 
 /** Loads pages after `start` until there are `depth` hits. */
@@ -106,7 +109,7 @@ export class Handover {
   }
 
   stop(): void {
-    this.round?.ended.abort();
+    this.round?.ended.abort(ENDED);
     this.cancelPause?.();
     this.cancelAlone?.();
   }
