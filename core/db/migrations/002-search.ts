@@ -1,6 +1,17 @@
 import { sql } from "kysely";
 import type { Kysely } from "kysely";
 
+const TEXT_SETTINGS = {
+  // A write merges a set number of pages, so smaller pages make its pause shorter.
+  pgsz: 2000,
+  // The writer merges in small steps, and only falling far behind forces a whole merge.
+  automerge: 0,
+  usermerge: 2,
+  crisismerge: 64,
+  // Each term of a search reads a segment's list of deleted rows. This caps it, in per cent.
+  deletemerge: 3,
+};
+
 /** docs/search-engine.md explains these tables. */
 export async function createSearchIndex(db: Kysely<unknown>): Promise<void> {
   await db.schema
@@ -43,7 +54,9 @@ export async function createSearchIndex(db: Kysely<unknown>): Promise<void> {
     create virtual table searchText using fts5(
       terms, content='', contentless_delete=1, tokenize='ascii', prefix='6 7 8')
   `.execute(db);
-  // A write merges a fixed number of pages, so smaller pages make its longest pause shorter.
-  await sql`insert into searchText(searchText, rank) values ('pgsz', 2000)`.execute(db);
-  await sql`insert into searchText(searchText, rank) values ('usermerge', 2)`.execute(db);
+  for (const [name, value] of Object.entries(TEXT_SETTINGS)) {
+    await sql`
+      insert into searchText(searchText, rank) values (${name}, ${sql.lit(value)})
+    `.execute(db);
+  }
 }

@@ -9,6 +9,17 @@ import type { TextWriter } from "./textIndex";
 const BETWEEN_FIELDS = " 0 ";
 const PAGES_PER_TIDY = 64;
 
+// FTS5's automatic merging saves its work up and does a thousand pages in one unlucky write. It is
+// off, and each write merges its own share instead: some pages, and more for more text.
+const PAGES_PER_WRITE = 12;
+const CHARACTERS_PER_PAGE = 600;
+
+async function merge(tx: Db, pages: number): Promise<void> {
+  await sql`
+    insert into searchText(searchText, rank) values ('merge', cast(${pages} as integer))
+  `.execute(tx);
+}
+
 async function changeCount(tx: Db): Promise<number> {
   const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(tx);
   return rows[0]?.count ?? 0;
@@ -21,13 +32,15 @@ export const textWriter: TextWriter = {
     // In ascending order and one statement, or FTS5 would write a segment for each row.
     const rows = [...entries]
       .sort((a, b) => a.slot - b.slot)
-      .flatMap(({ slot, title, fields }) => [
+      .flatMap(({ slot, title, fields }): [number, string][] => [
         [rowOf(group, slot), [title, ...fields].map(marked).join(BETWEEN_FIELDS)],
         [rowOf(group, slot) + 1, marked(title)],
       ]);
     await sql`
       insert into searchText(rowid, terms) select value ->> 0, value ->> 1 from ${each(rows)}
     `.execute(tx);
+    const characters = rows.reduce((sum, [, terms]) => sum + terms.length, 0);
+    await merge(tx, PAGES_PER_WRITE + characters / CHARACTERS_PER_PAGE);
     const used = new Set<string>();
     for (const { title, fields } of entries) {
       for (const field of [title, ...fields]) for (const word of field) used.add(word);
@@ -60,9 +73,7 @@ export const textWriter: TextWriter = {
 
   async tidy(tx) {
     const before = await changeCount(tx);
-    await sql`
-      insert into searchText(searchText, rank) values ('merge', ${sql.lit(PAGES_PER_TIDY)})
-    `.execute(tx);
+    await merge(tx, PAGES_PER_TIDY);
     // The command itself counts as one change.
     return (await changeCount(tx)) - before > 1;
   },
