@@ -2,6 +2,7 @@ import { Api } from "@finds/core/api/client";
 import { systemClock } from "@finds/core/clock";
 import { openDeviceStore } from "@finds/core/device/store";
 import type { DeviceStore } from "@finds/core/device/store";
+import { timeOrderedId } from "@finds/core/records/ids";
 import { startLiveSync } from "@finds/core/sync/liveSync";
 import type { LiveSync } from "@finds/core/sync/liveSync";
 import type { QueryClient } from "@tanstack/react-query";
@@ -48,7 +49,8 @@ export async function openDevice(
   const connection = await openDatabase(isDemo ? null : accountKey);
   let store: DeviceStore;
   try {
-    store = await openDeviceStore({ connection, userId, clock: systemClock, newId: randomUUID });
+    const newId = (): string => timeOrderedId(systemClock.now(), randomUUID());
+    store = await openDeviceStore({ connection, userId, clock: systemClock, newId });
     await prepare?.(store);
   } catch (error) {
     await connection.close();

@@ -1,3 +1,4 @@
+import { timeOrderedId } from "@finds/core/records/ids";
 import { recordSchemas } from "@finds/core/records/schemas";
 import type { findFields } from "@finds/core/records/schemas";
 import type { Find, FindCollection } from "@finds/core/records/types";
@@ -42,7 +43,11 @@ export async function queueFinds(
 ): Promise<QueuedFind[]> {
   const now = Date.now() + (await clockOffset.getValue());
   const finds = Object.entries(choice).map(([groupId, collectionIds]) => {
-    const fresh = (): object => ({ id: crypto.randomUUID(), groupId, updatedAt: now });
+    const fresh = (): object => ({
+      id: timeOrderedId(now, crypto.randomUUID()),
+      groupId,
+      updatedAt: now,
+    });
     const origin = { foundById: account.userId, foundAt: now, source: "extension" };
     const find = parseOrRefuse(recordSchemas.finds, { ...fields, ...origin, ...fresh() });
     const filings = collectionIds.map((collectionId) =>
