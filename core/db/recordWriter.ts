@@ -2,8 +2,15 @@ import { inChunks } from "../lists";
 import { fieldOf, TABLE_NAMES } from "../records/tables";
 import type { Records, RowChange, TableName, Tombstone, Version } from "../records/types";
 import { dropGroupFromSearchIndex, updateSearchIndex } from "../search/indexer";
-import { anyTable, liveRecords, recordToRow, ROWS_PER_STATEMENT } from "./records";
+import {
+  anyTable,
+  deleteTombstones,
+  liveRecords,
+  recordToRow,
+  ROWS_PER_STATEMENT,
+} from "./records";
 import type { Db } from "./schema";
+import { upsertRows } from "./upsertRows";
 
 function isSame(record: Version, stored: Version | undefined): boolean {
   if (record.updatedAt !== stored?.updatedAt) return false;
@@ -40,7 +47,7 @@ export class RecordWriter {
   async forget(table: TableName, ids: readonly string[]): Promise<void> {
     for (const chunk of inChunks(ids, ROWS_PER_STATEMENT)) {
       await this.deleteRows(table, chunk);
-      await this.deleteTombstones(table, chunk);
+      await deleteTombstones(this.tx, table, chunk);
     }
   }
 
@@ -76,20 +83,9 @@ export class RecordWriter {
     const records = versions.filter((record) => !isSame(record, before.get(record.id)));
     if (records.length === 0) return;
     const rows = records.map((record) => recordToRow(table, record));
-    const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== "id");
-    await anyTable(this.tx)
-      .insertInto(table)
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict
-          .column("id")
-          .doUpdateSet((eb) =>
-            Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)])),
-          ),
-      )
-      .execute();
+    await upsertRows(anyTable(this.tx), table, ["id"], rows);
     // A device brings a record back when the server refuses its delete.
-    if (stored.length < versions.length) await this.deleteTombstones(table, ids);
+    if (stored.length < versions.length) await deleteTombstones(this.tx, table, ids);
     for (const record of records) this.note(table, before.get(record.id) ?? null, record);
   }
 
@@ -104,15 +100,7 @@ export class RecordWriter {
       groupId: tombstone.groupId ?? tombstone.id,
       json: JSON.stringify(tombstone),
     }));
-    await this.tx
-      .insertInto("tombstones")
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict
-          .columns(["tableName", "id"])
-          .doUpdateSet((eb) => ({ json: eb.ref("excluded.json") })),
-      )
-      .execute();
+    await upsertRows(this.tx, "tombstones", ["tableName", "id"], rows);
   }
 
   private async deleteRows(table: TableName, ids: readonly string[]): Promise<void> {
@@ -120,13 +108,5 @@ export class RecordWriter {
     if (stored.length === 0) return;
     await anyTable(this.tx).deleteFrom(table).where("id", "in", ids).execute();
     for (const record of stored) this.note(table, record, null);
-  }
-
-  private async deleteTombstones(table: TableName, ids: readonly string[]): Promise<void> {
-    await this.tx
-      .deleteFrom("tombstones")
-      .where("tableName", "=", table)
-      .where("id", "in", ids)
-      .execute();
   }
 }

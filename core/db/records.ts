@@ -1,5 +1,4 @@
-import type { Kysely } from "kysely";
-import { inChunks } from "../lists";
+import type { Compilable, Kysely } from "kysely";
 import type { Find, Records, TableName, Tombstone, Version } from "../records/types";
 import { precompiledForList } from "./precompiled";
 import { findFromRow, findToRow } from "./schema";
@@ -26,7 +25,17 @@ export function recordToRow(table: TableName, record: Records[TableName]): AnyRo
   return row;
 }
 
-const rowLookups = new Map<string, (db: Db, values: readonly string[]) => Promise<object[]>>();
+type ListQuery = (db: Db, values: readonly string[]) => Promise<unknown[]>;
+const listQueries = new Map<string, ListQuery>();
+
+/** One precompiled query for each `key`, which names what `build` takes from around it. */
+function listQuery<Row>(
+  key: string,
+  build: (db: Db, list: string[]) => Compilable<Row>,
+): (db: Db, values: readonly string[]) => Promise<Row[]> {
+  if (!listQueries.has(key)) listQueries.set(key, precompiledForList(build));
+  return listQueries.get(key) as (db: Db, values: readonly string[]) => Promise<Row[]>;
+}
 
 /** The live records whose `field` is one of `values`. */
 export async function liveRecords<Table extends TableName>(
@@ -35,16 +44,12 @@ export async function liveRecords<Table extends TableName>(
   field: keyof Records[Table] & string,
   values: readonly string[],
 ): Promise<Records[Table][]> {
-  const key = `${table}.${field}`;
-  const lookUp =
-    rowLookups.get(key) ??
-    precompiledForList((from, list) =>
-      anyTable(from)
-        .selectFrom(table as TableName)
-        .selectAll()
-        .where(field as string, "in", list),
-    );
-  rowLookups.set(key, lookUp);
+  const lookUp = listQuery(`${table}.${field}`, (from, list) =>
+    anyTable(from)
+      .selectFrom(table as TableName)
+      .selectAll()
+      .where(field as string, "in", list),
+  );
   return (await lookUp(db, values)).map((row) => recordFromRow(table, row));
 }
 
@@ -66,14 +71,15 @@ export async function storedVersions<Table extends TableName>(
   const live = await liveRecords(db, table, "id", ids);
   const versions = new Map<string, Version<Table>>(live.map((record) => [record.id, record]));
   const missing = ids.filter((id) => !versions.has(id));
-  for (const chunk of inChunks(missing, ROWS_PER_STATEMENT)) {
-    const rows = await db
+  const buried = listQuery(`tombstones of ${table}`, (from, list) =>
+    from
       .selectFrom("tombstones")
       .select(["id", "json"])
       .where("tableName", "=", table)
-      .where("id", "in", chunk)
-      .execute();
-    for (const { id, json } of rows) versions.set(id, JSON.parse(json) as Tombstone);
+      .where("id", "in", list),
+  );
+  for (const { id, json } of await buried(db, missing)) {
+    versions.set(id, JSON.parse(json) as Tombstone);
   }
   return versions;
 }
@@ -84,4 +90,14 @@ export async function storedVersion<Table extends TableName>(
   id: string,
 ): Promise<Version<Table> | null> {
   return (await storedVersions(db, table, [id])).get(id) ?? null;
+}
+
+export async function deleteTombstones(
+  tx: Db,
+  table: TableName,
+  ids: readonly string[],
+): Promise<void> {
+  await listQuery(`delete tombstones of ${table}`, (from, list) =>
+    from.deleteFrom("tombstones").where("tableName", "=", table).where("id", "in", list),
+  )(tx, ids);
 }

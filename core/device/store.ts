@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Clock } from "../clock";
 import { migrate, sharedMigrations } from "../db/migrate";
 import { openSqlite } from "../db/sqlite";
@@ -43,6 +44,9 @@ const deviceMigrations = {
   "device/002-transfers": createTransferTables,
 };
 
+/** A pulled page's changes must fit in memory, or SQLite writes them out several times over. */
+const PRAGMAS = ["cache_size = -32000", "temp_store = memory"];
+
 /** Smaller differences are the reply's travel time, and not worth a write. */
 const CLOCK_TOLERANCE_MS = 1000;
 
@@ -54,6 +58,7 @@ function explainFullDisk(error: unknown): never {
 export async function openDeviceStore(parts: DeviceParts): Promise<DeviceStore> {
   const { connection, userId, clock, newId } = parts;
   const db = openSqlite<DeviceTables>(connection);
+  for (const pragma of PRAGMAS) await sql.raw(`pragma ${pragma}`).execute(db);
   await migrate(db, deviceMigrations);
   const commits = createListeners<Commit>();
   let clockOffset = (await readSetting<number>(db, "clockOffset")) ?? 0;

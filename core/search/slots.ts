@@ -1,5 +1,6 @@
 import { ROWS_PER_STATEMENT } from "../db/records";
 import type { Db } from "../db/schema";
+import { upsertRows } from "../db/upsertRows";
 import { inChunks } from "../lists";
 import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
@@ -27,9 +28,7 @@ export async function takeSlots(
 ): Promise<Map<string, number>> {
   const first = slots - findIds.length;
   const rows = findIds.map((findId, at) => ({ groupNumber, findId, slot: first + at }));
-  for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
-    await indexTables(tx).insertInto("searchSlots").values(chunk).execute();
-  }
+  await upsertRows(indexTables(tx), "searchSlots", ["groupNumber", "findId"], rows);
   return new Map(rows.map(({ findId, slot }) => [findId, slot]));
 }
 

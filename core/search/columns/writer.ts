@@ -1,6 +1,6 @@
-import { ROWS_PER_STATEMENT } from "../../db/records";
 import type { Db } from "../../db/schema";
-import { groupBy, inChunks } from "../../lists";
+import { upsertRows } from "../../db/upsertRows";
+import { groupBy } from "../../lists";
 import { indexTables } from "../tables";
 import type { IndexedGroup } from "../tables";
 import type { Column } from "./definitions";
@@ -44,16 +44,6 @@ export class ColumnWriter {
         rows.push({ groupNumber, name: column.name, block, version, json });
       }
     }
-    for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
-      await indexTables(tx)
-        .insertInto("searchColumns")
-        .values(chunk)
-        .onConflict((conflict) =>
-          conflict
-            .columns(["groupNumber", "name", "block"])
-            .doUpdateSet((eb) => ({ version, json: eb.ref("excluded.json") })),
-        )
-        .execute();
-    }
+    await upsertRows(indexTables(tx), "searchColumns", ["groupNumber", "name", "block"], rows);
   }
 }

@@ -22,18 +22,29 @@ function reversed(word: string): string {
 
 const listable = (words: Iterable<string>): string[] =>
   [...words].filter((word) => word.length >= FEWEST_LETTERS && letterCount(word) >= FEWEST_LETTERS);
-const spellingsOf = (words: string[]): string[] =>
-  words.concat(words.map((word) => BACKWARDS + reversed(word)));
+const backwardsSpelling = (word: string): string => BACKWARDS + reversed(word);
+
+/** Returns those that were new. */
+async function addSpellings(tx: Db, group: number, spellings: string[]): Promise<string[]> {
+  if (spellings.length === 0) return [];
+  const { rows } = await sql<{ spelling: string }>`
+    insert or ignore into searchWords
+    select ${group}, value from json_each(${JSON.stringify(spellings.sort())})
+    returning spelling
+  `.execute(tx);
+  return rows.map((row) => row.spelling);
+}
 
 export async function learnWords(tx: Db, group: number, words: Set<string>): Promise<void> {
-  const spellings = JSON.stringify(spellingsOf(listable(words)));
-  await sql`
-    insert or ignore into searchWords select ${group}, value from json_each(${spellings}) order by 2
-  `.execute(tx);
+  const learnt = await addSpellings(tx, group, listable(words));
+  await addSpellings(tx, group, learnt.map(backwardsSpelling));
 }
 
 export async function forgetWords(tx: Db, group: number, words: string[]): Promise<void> {
-  for (const spellings of inChunks(spellingsOf(words), ROWS_PER_STATEMENT)) {
+  for (const spellings of inChunks(
+    words.concat(words.map(backwardsSpelling)),
+    ROWS_PER_STATEMENT,
+  )) {
     await indexTables(tx)
       .deleteFrom("searchWords")
       .where("groupNumber", "=", group)
