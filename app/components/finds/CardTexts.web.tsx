@@ -29,7 +29,7 @@ export function CardTexts({ lines, badge }: CardTextsProps): ReactNode {
         {marked(title)}
       </div>
       {snippet && (
-        <div dir="auto" style={styles.twoLines}>
+        <div dir="auto" style={styles.snippet}>
           {marked(snippet)}
         </div>
       )}
@@ -57,6 +57,8 @@ function font(variant: TextVariant): CSSProperties {
   return { fontFamily, fontSize, lineHeight: `${lineHeight}px`, fontWeight: "normal" };
 }
 
+const LINE_GAP = 2;
+
 const twoLines: CSSProperties = {
   display: "-webkit-box",
   WebkitBoxOrient: "vertical",
@@ -67,18 +69,21 @@ const twoLines: CSSProperties = {
 };
 
 const styles = {
-  texts: {
-    ...font("caption"),
-    display: "flex",
-    flexDirection: "column",
-    flex: 1,
-    minWidth: 0,
-    gap: 2,
-    textAlign: "start",
-  },
+  texts: { ...font("caption"), flex: 1, minWidth: 0, textAlign: "start" },
   title: { ...font("strong"), ...twoLines },
-  twoLines,
-  oneLine: { overflow: "clip", textOverflow: "ellipsis", whiteSpace: "nowrap" },
+  snippet: { ...twoLines, marginTop: LINE_GAP },
+  oneLine: {
+    marginTop: LINE_GAP,
+    overflow: "clip",
+    textOverflow: "ellipsis",
+    whiteSpace: "nowrap",
+  },
   price: font("label"),
-  footer: { display: "flex", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  footer: {
+    marginTop: LINE_GAP,
+    display: "flex",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+  },
 } satisfies Record<string, CSSProperties>;

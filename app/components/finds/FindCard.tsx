@@ -32,28 +32,31 @@ export const FindCard = memo(function FindCard(props: FindCardProps): ReactNode 
   const { find } = hit;
   const status = statusOf(find, lookups.unsent);
 
+  const card = (
+    <Card
+      testID="find-card"
+      style={styles.card}
+      onPress={() => onPress(find)}
+      onLongPress={onLongPress && (() => onLongPress(find))}
+    >
+      <FindPicture find={find} size={PICTURE_SIZE} />
+      <CardTexts
+        lines={cardLines(hit, lookups.names[find.foundById], queryText)}
+        badge={status !== "synced" && <StatusBadge find={find} status={status} />}
+      />
+    </Card>
+  );
+  if (status !== "failed" || !find.fileId) return card;
   return (
     <View>
-      <Card
-        testID="find-card"
-        style={styles.card}
-        onPress={() => onPress(find)}
-        onLongPress={onLongPress && (() => onLongPress(find))}
-      >
-        <FindPicture find={find} size={PICTURE_SIZE} />
-        <CardTexts
-          lines={cardLines(hit, lookups.names[find.foundById], queryText)}
-          badge={status !== "synced" && <StatusBadge find={find} status={status} />}
-        />
-      </Card>
-      {status === "failed" && find.fileId && (
-        <RetryUploadButton fileId={find.fileId} style={styles.retry} />
-      )}
+      {card}
+      <RetryUploadButton fileId={find.fileId} style={styles.retry} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: space.md },
+  // A browser's button is otherwise only as wide as its content.
+  card: { width: "100%", flexDirection: "row", alignItems: "center", gap: space.md },
   retry: { position: "absolute", right: space.xs, bottom: space.xs },
 });

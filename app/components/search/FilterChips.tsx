@@ -2,39 +2,26 @@ import type { Filter } from "@finds/core/search/language/filters";
 import { CHIP_NAMES, CHIP_TITLES, chipLabel } from "@finds/core/search/language/labels";
 import type { ChipName } from "@finds/core/search/language/labels";
 import type { Vocabulary } from "@finds/core/search/language/vocabulary";
-import { memo, useMemo } from "react";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { CHIP_ICONS } from "./chipIcons";
 import { ChipRow, WrappingChips } from "./ChipRow";
 
-interface FilterChipsProps {
-  /** Hidden rather than unmounted: bringing twelve chips back would stall a keystroke. */
-  isHidden: boolean;
-  onOpen: (chip: ChipName) => void;
-}
-
 /** Always the same chips in the same places, whatever is applied. */
-export const FilterChips = memo(function FilterChips({ isHidden, onOpen }: FilterChipsProps) {
-  const chips = useMemo(
-    () =>
-      CHIP_NAMES.map((chip) => (
+export function FilterChips({ onOpen }: { onOpen: (chip: ChipName) => void }): ReactNode {
+  return (
+    <ChipRow>
+      {CHIP_NAMES.map((chip) => (
         <Chip
           key={chip}
           icon={CHIP_ICONS[chip]}
           label={CHIP_TITLES[chip]}
           onPress={() => onOpen(chip)}
         />
-      )),
-    [onOpen],
+      ))}
+    </ChipRow>
   );
-  return (
-    <View style={isHidden && { display: "none" }}>
-      <ChipRow>{chips}</ChipRow>
-    </View>
-  );
-});
+}
 
 interface AppliedChipsProps {
   filters: readonly Filter[];

@@ -1,10 +1,14 @@
-import { space } from "@finds/core/look/tokens";
-import { Fragment, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { space, TOUCH_TARGET } from "@finds/core/look/tokens";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import type { CSSProperties, ReactNode } from "react";
 import { LEAST_CARD_HEIGHT } from "@/components/finds/FindCard";
 import type { HitListProps } from "./hitListProps";
 
 const LEAST_ROW_HEIGHT = LEAST_CARD_HEIGHT + space.md;
+
+/** The header is at least as tall as its sort button. */
+const rowsToFill = (height: number): number =>
+  Math.ceil((height - TOUCH_TARGET) / LEAST_ROW_HEIGHT);
 
 /**
  * The browser places these rows. A virtual list would measure each answer's rows and draw them
@@ -15,7 +19,7 @@ export function HitList(props: HitListProps): ReactNode {
   const list = useRef<HTMLDivElement>(null);
   const end = useRef<HTMLDivElement>(null);
   const isAtTop = useRef(true);
-  const [screenful, setScreenful] = useState(() => Math.ceil(innerHeight / LEAST_ROW_HEIGHT));
+  const [screenful, setScreenful] = useState(() => rowsToFill(innerHeight));
   const [scrolledIn, setScrolledIn] = useState<string>();
   // Rows out of sight would triple the work of a keystroke, so they wait for a scroll.
   const drawn = scrolledIn === search ? hits : hits.slice(0, screenful);
@@ -23,8 +27,8 @@ export function HitList(props: HitListProps): ReactNode {
   useEffect(() => {
     const observer = new ResizeObserver(([entry]) => {
       // It has no height while another screen hides it.
-      const height = entry?.contentRect.height;
-      if (height) setScreenful(Math.ceil(height / LEAST_ROW_HEIGHT));
+      const height = entry?.borderBoxSize[0]?.blockSize;
+      if (height) setScreenful(rowsToFill(height));
     });
     if (list.current) observer.observe(list.current);
     return () => observer.disconnect();
@@ -50,38 +54,42 @@ export function HitList(props: HitListProps): ReactNode {
   }, [hits, isAllDrawn]);
 
   return (
-    <div
-      ref={list}
-      style={styles.list}
-      onScroll={({ currentTarget }) => {
-        isAtTop.current = currentTarget.scrollTop <= 0;
-        if (!isAtTop.current) setScrolledIn(search);
-      }}
-    >
-      <div style={styles.column}>{header}</div>
-      <div style={styles.rows}>
+    <div style={styles.room}>
+      <div
+        ref={list}
+        style={styles.list}
+        onScroll={({ currentTarget }) => {
+          isAtTop.current = currentTarget.scrollTop <= 0;
+          if (!isAtTop.current) setScrolledIn(search);
+        }}
+      >
+        <div style={styles.column}>{header}</div>
         {drawn.map((hit, place) => (
           // By place, so that a new answer refills the rows rather than making new ones.
-          <Fragment key={place}>{renderHit(hit)}</Fragment>
+          <div key={place} style={place > 0 ? styles.laterRow : undefined}>
+            {renderHit(hit)}
+          </div>
         ))}
+        <div ref={end} style={{ marginTop: (hits.length - drawn.length) * LEAST_ROW_HEIGHT }} />
+        <div style={styles.column}>{footer}</div>
       </div>
-      <div ref={end} style={{ marginTop: (hits.length - drawn.length) * LEAST_ROW_HEIGHT }} />
-      <div style={styles.column}>{footer}</div>
     </div>
   );
 }
 
-const column: CSSProperties = { display: "flex", flexDirection: "column" };
-
 const styles = {
+  room: { flex: 1, position: "relative" },
+  // Contained and out of the flow, so that nothing around it is laid out again with the rows.
   list: {
-    flex: 1,
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    boxSizing: "border-box",
+    contain: "strict",
     padding: `0 ${space.lg}px ${space.lg}px`,
     overflow: "hidden auto",
     overflowAnchor: "none",
-    // Nothing outside is laid out or painted again when the rows change.
-    contain: "strict",
   },
-  column,
-  rows: { ...column, gap: space.md },
+  column: { display: "flex", flexDirection: "column" },
+  laterRow: { marginTop: space.md },
 } satisfies Record<string, CSSProperties>;

@@ -1,33 +1,13 @@
 import { keepSearch } from "@finds/core/search/language/history";
 import { printSearch } from "@finds/core/search/language/print";
-import { memo, useCallback, useLayoutEffect, useRef } from "react";
+import { useLayoutEffect, useMemo, useRef } from "react";
 import type { ReactNode } from "react";
 import { IconButton } from "@/components/ui/IconButton";
 import { showError, showToast } from "@/components/ui/Toast";
 import { useDevice } from "@/context/device";
+import { Concealed } from "./Concealed";
 import { useKeptSearches } from "./KeptSearches";
 import { useSearch } from "./SearchContext";
-
-const SaveButton = memo(function SaveButton(props: {
-  isSaved: boolean;
-  onSave: (saved: boolean) => Promise<void>;
-}) {
-  const { isSaved, onSave } = props;
-  return (
-    <IconButton
-      icon={isSaved ? "star" : "star-outline"}
-      label={isSaved ? "Unsave search" : "Save search"}
-      color={isSaved ? "accentText" : "text"}
-      onPress={() => void onSave(!isSaved).catch(showError)}
-    />
-  );
-});
-
-const TipsButton = memo(function TipsButton({ onOpen }: { onOpen: (sheet: "tips") => void }) {
-  return (
-    <IconButton icon="help-circle-outline" label="Search tips" onPress={() => onOpen("tips")} />
-  );
-});
 
 export function SearchActions(): ReactNode {
   const { store } = useDevice();
@@ -42,18 +22,35 @@ export function SearchActions(): ReactNode {
   useLayoutEffect(() => {
     state.current = controls.state;
   });
-  const save = useCallback(
-    async (saved: boolean) => {
-      await keepSearch(store, state.current, saved);
-      showToast(saved ? "Search saved on this device" : "Search no longer saved");
-    },
-    [store],
+  const saveButton = useMemo(() => {
+    async function toggle(): Promise<void> {
+      await keepSearch(store, state.current, !isSaved);
+      showToast(isSaved ? "Search no longer saved" : "Search saved on this device");
+    }
+    return (
+      <IconButton
+        icon={isSaved ? "star" : "star-outline"}
+        label={isSaved ? "Unsave search" : "Save search"}
+        color={isSaved ? "accentText" : "text"}
+        onPress={() => void toggle().catch(showError)}
+      />
+    );
+  }, [store, isSaved]);
+  const tipsButton = useMemo(
+    () => (
+      <IconButton
+        icon="help-circle-outline"
+        label="Search tips"
+        onPress={() => openSheet("tips")}
+      />
+    ),
+    [openSheet],
   );
 
   return (
     <>
-      {printed !== "" && <SaveButton isSaved={isSaved} onSave={save} />}
-      <TipsButton onOpen={openSheet} />
+      <Concealed when={printed === ""}>{saveButton}</Concealed>
+      {tipsButton}
     </>
   );
 }

@@ -3,28 +3,17 @@ import type { Completion } from "@finds/core/search/language/completion";
 import { offersIn } from "@finds/core/search/language/phrases";
 import { readBox, submitBox, typeInto } from "@finds/core/search/language/typing";
 import { SEARCH_LIMITS } from "@finds/core/search/query";
-import { memo, useCallback, useRef } from "react";
+import { useMemo, useRef } from "react";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 import type { TextInput } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
 import { Completions } from "./Completions";
+import { Concealed } from "./Concealed";
 import { FilterChips } from "./FilterChips";
 import { Offers } from "./Offers";
 import { useSearch } from "./SearchContext";
-
-const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }) {
-  return (
-    <IconButton
-      icon="close-circle"
-      label="Clear search"
-      color="quietText"
-      style={styles.clear}
-      onPress={onPress}
-    />
-  );
-});
 
 /** The box, and under it the filter chips or, while a qualifier is being typed, its completions. */
 export function SearchField(): ReactNode {
@@ -41,10 +30,23 @@ export function SearchField(): ReactNode {
     remember(readBox(submitted, context).state);
   }
 
-  const clear = useCallback(() => {
-    show({ text: "", filters: [] });
-    input.current?.focus();
-  }, [show]);
+  // The same elements from key to key, which React therefore doesn't draw again.
+  const chips = useMemo(() => <FilterChips onOpen={openSheet} />, [openSheet]);
+  const clearButton = useMemo(
+    () => (
+      <IconButton
+        icon="close-circle"
+        label="Clear search"
+        color="quietText"
+        style={styles.clear}
+        onPress={() => {
+          show({ text: "", filters: [] });
+          input.current?.focus();
+        }}
+      />
+    ),
+    [show],
+  );
 
   return (
     <>
@@ -71,7 +73,9 @@ export function SearchField(): ReactNode {
         }
         hint={unread && `“${unread.raw}” is searched as text. ${unread.problem}.`}
         style={styles.field}
-        trailing={(box.typed !== "" || box.filters.length > 0) && <ClearButton onPress={clear} />}
+        trailing={
+          <Concealed when={box.typed === "" && box.filters.length === 0}>{clearButton}</Concealed>
+        }
       />
       {open?.qualifier && (
         <Completions
@@ -81,7 +85,7 @@ export function SearchField(): ReactNode {
           onTaken={() => input.current?.focus()}
         />
       )}
-      <FilterChips isHidden={Boolean(open?.qualifier)} onOpen={openSheet} />
+      <Concealed when={Boolean(open?.qualifier)}>{chips}</Concealed>
       {offers.length > 0 && <Offers offers={offers} controls={controls} />}
     </>
   );
