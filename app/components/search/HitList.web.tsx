@@ -20,9 +20,9 @@ export function HitList(props: HitListProps): ReactNode {
   const end = useRef<HTMLDivElement>(null);
   const isAtTop = useRef(true);
   const [screenful, setScreenful] = useState(() => rowsToFill(innerHeight));
-  const [scrolledIn, setScrolledIn] = useState<string>();
-  // Rows out of sight would triple the work of a keystroke, so they wait for a scroll.
-  const drawn = scrolledIn === search ? hits : hits.slice(0, screenful);
+  const [browsedIn, setBrowsedIn] = useState<string>();
+  // Rows out of sight would triple the work of a keystroke, so they wait for a scroll or Tab.
+  const drawn = browsedIn === search ? hits : hits.slice(0, screenful);
 
   useEffect(() => {
     const observer = new ResizeObserver(([entry]) => {
@@ -58,9 +58,10 @@ export function HitList(props: HitListProps): ReactNode {
       <div
         ref={list}
         style={styles.list}
+        onFocus={() => setBrowsedIn(search)}
         onScroll={({ currentTarget }) => {
           isAtTop.current = currentTarget.scrollTop <= 0;
-          if (!isAtTop.current) setScrolledIn(search);
+          if (!isAtTop.current) setBrowsedIn(search);
         }}
       >
         <div style={styles.column}>{header}</div>
