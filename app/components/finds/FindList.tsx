@@ -75,7 +75,7 @@ export function FindList({ groupId, collectionId, header, empty }: FindListProps
             {total > 0 && <SortBar total={total} sort={sort} onChange={setSort} />}
           </View>
         }
-        ListEmptyComponent={<View>{blank}</View>}
+        ListEmptyComponent={<View style={!header && styles.alone}>{blank}</View>}
         onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={NO_ANCHOR}
@@ -90,5 +90,6 @@ export function FindList({ groupId, collectionId, header, empty }: FindListProps
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  alone: { paddingTop: 96 },
   gap: { height: space.md },
 });

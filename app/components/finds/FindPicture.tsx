@@ -4,6 +4,7 @@ import type { Find } from "@finds/core/records/types";
 import { Image } from "expo-image";
 import { memo, useState } from "react";
 import type { ReactNode } from "react";
+import { cachePolicyFor } from "@/components/media/cachePolicy";
 import { IconTile } from "@/components/ui/Icon";
 import { useTheme } from "@/context/theme";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
@@ -23,6 +24,7 @@ export const Picture = memo(function Picture({ type, uri, size }: PictureProps):
   return (
     <Image
       source={{ uri }}
+      cachePolicy={cachePolicyFor(uri)}
       recyclingKey={uri}
       accessibilityLabel=""
       aria-hidden

@@ -1,11 +1,12 @@
 import { space } from "@finds/core/look/tokens";
+import { findsLabel } from "@finds/core/search/language/labels";
 import type { Sort } from "@finds/core/search/query";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionSheet } from "@/components/ui/ActionSheet";
-import { Chip } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
+import { SortButton } from "./SortButton";
 
 const SORT_LABELS = {
   newest: "Newest",
@@ -30,14 +31,9 @@ export function SortBar({ total, sort, onChange }: SortBarProps): ReactNode {
   return (
     <View style={styles.bar}>
       <Text variant="label" color="quietText" style={styles.count}>
-        {countOfFinds(total)}
+        {findsLabel(total)}
       </Text>
-      <Chip
-        icon="swap-vertical"
-        label={SORT_LABELS[sort]}
-        aria-label={`Sort: ${SORT_LABELS[sort]}`}
-        onPress={() => setOpen(true)}
-      />
+      <SortButton label={SORT_LABELS[sort]} onPress={() => setOpen(true)} />
       <ActionSheet
         open={isOpen}
         onClose={() => setOpen(false)}

@@ -50,7 +50,8 @@ export function cardLines(hit: Hit, finder?: string, queryText?: string): CardLi
     snippet: snippet && [plain(`${SNIPPET_LABELS[snippet.field]}: `), ...snippet.spans],
     price,
     origin: price ? origin && ` · ${origin}` : origin || FIND_KINDS[find.type].label,
-    found: joined(distanceKm !== null && distanceLabel(distanceKm), finder, date),
+    // The name is last, so that it is what a narrow card cuts.
+    found: joined(distanceKm !== null && distanceLabel(distanceKm), date, finder),
     reactions: reactions.slice(0, MOST_REACTIONS).map(({ emoji, count }) => `${emoji} ${count}`),
   };
 }

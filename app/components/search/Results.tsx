@@ -35,6 +35,7 @@ export const Results = memo(function Results(props: ResultsProps): ReactNode {
 
   if (!state) return <LoadingState />;
   const isBlank = state.text === "" && state.filters.length === 0;
+  const isLibraryEmpty = result?.total === 0 && !result.waysOut?.length;
   const queryText = result?.correctedText ?? state.text;
 
   return (
@@ -53,7 +54,9 @@ export const Results = memo(function Results(props: ResultsProps): ReactNode {
               onPick({ ...state, filters: withoutFields(state.filters, fieldsOfChip(chip)) })
             }
           />
-          {result && <ResultsHeader state={state} result={result} onOpenSheet={onOpenSheet} />}
+          {result && !isLibraryEmpty && (
+            <ResultsHeader state={state} result={result} onOpenSheet={onOpenSheet} />
+          )}
         </>
       }
       footer={

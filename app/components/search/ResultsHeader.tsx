@@ -3,12 +3,11 @@ import type { SearchState } from "@finds/core/search/language/filters";
 import { findsLabel, SORT_LABELS, unjudgedLabels } from "@finds/core/search/language/labels";
 import { sortOf } from "@finds/core/search/language/toQuery";
 import type { SearchResult } from "@finds/core/search/result";
-import { memo } from "react";
+import { useCallback } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "@/components/ui/Icon";
+import { SortButton } from "@/components/finds/SortButton";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 
 interface ResultsHeaderProps {
   state: SearchState;
@@ -16,24 +15,10 @@ interface ResultsHeaderProps {
   onOpenSheet: (sheet: "sort") => void;
 }
 
-const SortButton = memo(function SortButton(props: {
-  sort: string;
-  onOpen: (sheet: "sort") => void;
-}) {
-  const { sort, onOpen } = props;
-  return (
-    <Touchable aria-label={`Sort: ${sort}`} style={styles.sort} onPress={() => onOpen("sort")}>
-      <Icon name="swap-vertical" size={16} color="accentText" />
-      <Text variant="label" color="accentText">
-        {sort}
-      </Text>
-    </Touchable>
-  );
-});
-
 /** The count and the order, then whatever the search changed or couldn't judge. */
 export function ResultsHeader({ state, result, onOpenSheet }: ResultsHeaderProps): ReactNode {
   const { total, correctedText, unjudged } = result;
+  const openSort = useCallback(() => onOpenSheet("sort"), [onOpenSheet]);
   const notes = unjudged ? unjudgedLabels(unjudged) : [];
   return (
     <>
@@ -41,7 +26,7 @@ export function ResultsHeader({ state, result, onOpenSheet }: ResultsHeaderProps
         <Text role="status" aria-live="polite" variant="label" color="quietText">
           {findsLabel(total)}
         </Text>
-        {total > 0 && <SortButton sort={SORT_LABELS[sortOf(state)]} onOpen={onOpenSheet} />}
+        {total > 0 && <SortButton label={SORT_LABELS[sortOf(state)]} onPress={openSort} />}
       </View>
       {correctedText !== null && total > 0 && (
         <Text style={styles.note}>
@@ -64,6 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     minHeight: 44,
   },
-  sort: { flexDirection: "row", alignItems: "center", gap: space.xs },
   note: { marginTop: -space.xs, marginBottom: space.md },
 });

@@ -78,7 +78,7 @@ export function ChoiceRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.xs },
   main: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md, minHeight: 48 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   struck: { textDecorationLine: "line-through" },
   exclude: { marginRight: -space.sm },
 });
