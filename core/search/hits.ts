@@ -29,7 +29,10 @@ async function snippetsOfPage(
 export async function hitsOf(scope: Scope, page: Ranked[], query: SearchQuery): Promise<Hit[]> {
   if (page.length === 0) return [];
   const finds = await scope.records(page);
-  const reactions = await scope.blocksOf(REACTION_COLUMNS.reactionList);
+  let reactions = await scope.blocksOf(REACTION_COLUMNS.reactionList);
+  for (const { block } of page) {
+    if (!reactions[block]) reactions = await scope.withBlock(REACTION_COLUMNS.reactionList, block);
+  }
   const distances = await shownDistances(scope, query);
   const snippets = query.text ? await snippetsOfPage(scope, page, finds, query.text) : null;
   return page.map((ranked, at) => ({

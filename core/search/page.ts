@@ -20,7 +20,7 @@ async function bestOfTier(
   after: SortKey | null,
 ): Promise<Ranked[]> {
   const times = await scope.blocksOf(FIND_COLUMNS.foundAt);
-  const ids = await scope.blocksOf(FIND_COLUMNS.id);
+  let ids = await scope.blocksOf(FIND_COLUMNS.id);
   const idOf = ({ block, row }: Place): string => (ids[block] as TextBlock)(row);
   const compare = (place: Place, other: Place | SortKey): number => {
     const difference = place.value - other.value || other.foundAt - place.foundAt;
@@ -39,6 +39,7 @@ async function bestOfTier(
   let ceiling = Infinity;
   for (const { block, lowest } of blocks) {
     if (lowest > ceiling) break;
+    if (!ids[block]) ids = await scope.withBlock(FIND_COLUMNS.id, block);
     const valueOf = order.valuesIn(block);
     const foundAts = (times[block] as NumberBlock).values;
     const rows = finds.rowsOf(block);

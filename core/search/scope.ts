@@ -45,7 +45,7 @@ export class Scope {
     return this.groups.map((group, at) => [group, indexes[at] as LabelIndex]);
   }
 
-  /** Any other column, block by block. */
+  /** Any other column, block by block. One that is read on demand has gaps: see `withBlock`. */
   async blocksOf<Block>(column: Column<never, Block[]>): Promise<Block[]> {
     let blocks = this.columns.get(column) as Block[] | undefined;
     blocks ??= ([] as Block[]).concat(
@@ -55,14 +55,20 @@ export class Scope {
     return blocks;
   }
 
+  /** An on-demand column again, with the gap at this block filled. */
+  async withBlock<Block>(column: Column<never, Block[]>, block: number): Promise<Block[]> {
+    const group = this.groupOf(block);
+    await this.memory.columns.readRun(this.db, group, column, block - group.firstBlock);
+    this.columns.delete(column);
+    return this.blocksOf(column);
+  }
+
   collections(): Promise<CollectionLink[][]> {
     return this.memory.columns.collections(this.db, this.groups);
   }
 
   records(page: readonly { id: string; block: number }[]): Promise<Find[]> {
-    const groupOf = (block: number): ScopedGroup =>
-      this.groups.find((group) => block < group.firstBlock + group.blocks) as ScopedGroup;
-    const wanted = page.map(({ id, block }) => ({ id, group: groupOf(block) }));
+    const wanted = page.map(({ id, block }) => ({ id, group: this.groupOf(block) }));
     return this.memory.finds.read(this.db, wanted);
   }
 
@@ -89,5 +95,9 @@ export class Scope {
     const filter = this.texts.get(text) ?? new TextFilter(this.db, this.groups, this.none(), text);
     this.texts.set(text, filter);
     return filter;
+  }
+
+  private groupOf(block: number): ScopedGroup {
+    return this.groups.find((group) => block < group.firstBlock + group.blocks) as ScopedGroup;
   }
 }

@@ -8,6 +8,8 @@ export interface ColumnKind<Value, Block, Whole> {
   blank: Value;
   /** Stands for a block that was never written. */
   emptyJson: string;
+  /** Searches need few of its blocks, so a large group's are fetched as they are asked for. */
+  onDemand?: true;
   /** The block with new values in these rows. */
   write(json: string, values: ReadonlyMap<number, Value>): string;
   read(json: string): Block;
@@ -41,6 +43,7 @@ export const labels: ColumnKind<readonly string[], LabelBlock, LabelIndex> = {
 export const texts: ColumnKind<string, TextBlock, TextBlock[]> = {
   blank: "",
   emptyJson: "[]",
+  onDemand: true,
   write: (json, values) => JSON.stringify(withValues(JSON.parse(json) as string[], values)),
   // Parsed on first use, since a page of hits touches few blocks.
   read(json) {

@@ -9,6 +9,9 @@ import { BLOCK_SIZE } from "./findSet";
 const SLOTS_IN_MEMORY = 400_000;
 /** What a group costs however few finds it has, in slots. */
 const GROUP_OVERHEAD = 100;
+/** A group of more blocks leaves its on-demand columns unread, and fetches runs of this many. */
+const BLOCKS_READ_WHOLE = 8;
+const BLOCKS_PER_RUN = 4;
 
 interface Loaded<Value> {
   version: number;
@@ -34,20 +37,26 @@ export function blockCount(group: IndexedGroup): number {
   return Math.ceil(group.slots / BLOCK_SIZE);
 }
 
+function isReadInRuns({ kind }: Column, group: IndexedGroup): boolean {
+  return kind.onDemand === true && blockCount(group) > BLOCKS_READ_WHOLE;
+}
+
 function refreshed(
-  { kind }: Column,
+  column: Column,
   group: IndexedGroup,
   before: LoadedColumn | undefined,
   written: { block: number; json: string }[],
 ): LoadedColumn {
-  const { version } = group;
+  const [{ kind }, { version }] = [column, group];
   if (written.length === 0 && before?.blocks.length === blockCount(group)) {
     return { ...before, version };
   }
   const blocks = [...(before?.blocks ?? [])];
   for (const { block, json } of written) blocks[block] = kind.read(json);
-  for (let block = 0; block < blockCount(group); block++)
-    blocks[block] ??= kind.read(kind.emptyJson);
+  blocks.length = blockCount(group);
+  if (!isReadInRuns(column, group)) {
+    for (let block = 0; block < blocks.length; block++) blocks[block] ??= kind.read(kind.emptyJson);
+  }
   return { version, blocks, value: kind.join(blocks) };
 }
 
@@ -88,6 +97,10 @@ export class ColumnMemory {
   ): Promise<Whole[]> {
     const loaded = (group: IndexedGroup): LoadedColumn | undefined =>
       this.of(group).columns.get(column);
+    for (const group of groups) {
+      if (loaded(group) || !isReadInRuns(column, group)) continue;
+      this.of(group).columns.set(column, refreshed(column, group, undefined, []));
+    }
     const stale = groups.filter((group) => loaded(group)?.version !== group.version);
     for (const [since, behind] of groupBy(stale, (group) => loaded(group)?.version ?? 0)) {
       const numbers = behind.map((group) => group.number);
@@ -105,6 +118,25 @@ export class ColumnMemory {
       }
     }
     return groups.map((group) => loaded(group)?.value as Whole);
+  }
+
+  /** Fills the run around a block that `read` left out. Call it in the same search as `read`. */
+  async readRun(db: Db, group: IndexedGroup, column: Column, around: number): Promise<void> {
+    const { blocks } = this.of(group).columns.get(column) as LoadedColumn;
+    const first = around - (around % BLOCKS_PER_RUN);
+    const end = Math.min(first + BLOCKS_PER_RUN, blocks.length);
+    const rows = await indexTables(db)
+      .selectFrom("searchColumns")
+      .select(["block", "json"])
+      .where("groupNumber", "=", group.number)
+      .where("name", "=", column.name)
+      .where("block", ">=", first)
+      .where("block", "<", end)
+      .execute();
+    for (let block = first; block < end; block++) {
+      const json = rows.find((row) => row.block === block)?.json;
+      blocks[block] ??= column.kind.read(json ?? column.kind.emptyJson);
+    }
   }
 
   /** Each group's live collections. */
