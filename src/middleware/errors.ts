@@ -2,6 +2,7 @@ import { Refusal } from "@finds/core/refusal";
 import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
+import { isFullDisk } from "../cli/failure";
 import { RateLimited } from "./rateLimiter";
 
 /** Any other refusal is a 400. */
@@ -22,15 +23,13 @@ const STATUSES: Record<string, ContentfulStatusCode> = {
   disk_full: 507,
 };
 
-const FULL_DISK_CODES = new Set(["SQLITE_FULL", "ENOSPC", "EDQUOT"]);
-
 /** What the caller is told about an error. The details of a fault stay in the log. */
 export function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof HTTPException && error.status === 400) {
     return new Refusal("invalid", error.message);
   }
-  if (error instanceof Error && "code" in error && FULL_DISK_CODES.has(String(error.code))) {
+  if (isFullDisk(error)) {
     return new Refusal(
       "disk_full",
       "The server's disk is full, so this wasn't saved. Tell whoever runs the server.",

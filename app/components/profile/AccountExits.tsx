@@ -19,7 +19,7 @@ function signOutWarning(unsent: number): string {
 export function AccountExits(): ReactNode {
   const device = useDevice();
   const session = useSession();
-  const unsent = useSyncStatus().pending;
+  const unsent = useSyncStatus().unsent;
   const [sheet, setSheet] = useState<"signOut" | "delete">();
   const close = (): void => setSheet(undefined);
 
