@@ -9,7 +9,7 @@ const TEXT_SETTINGS = {
   usermerge: 2,
   crisismerge: 64,
   // Each term of a search reads a segment's list of deleted rows. This caps it, in per cent.
-  deletemerge: 3,
+  deletemerge: 1,
 };
 
 /** docs/search-engine.md explains these tables. */

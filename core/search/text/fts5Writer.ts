@@ -11,7 +11,7 @@ const PAGES_PER_TIDY = 64;
 
 // FTS5's automatic merging saves its work up and does a thousand pages in one unlucky write. It is
 // off, and each write merges its own share instead: some pages, and more for more text.
-const PAGES_PER_WRITE = 12;
+const PAGES_PER_WRITE = 24;
 const CHARACTERS_PER_PAGE = 600;
 
 async function merge(tx: Db, pages: number): Promise<void> {
