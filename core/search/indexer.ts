@@ -92,7 +92,7 @@ async function updateText(tx: Db, group: IndexedGroup, changes: SlotChange[]): P
     const fields = [...ownFields(find), ...withinLimit(attached.get(findId))];
     return { slot, title: words(find.title), fields: fields.map(({ text }) => words(text)) };
   });
-  if (entries.length > 0) await textWriter.add(tx, group.number, entries);
+  if (entries.length > 0) await textWriter.add(tx, group.number, entries, outdated.length > 0);
 
   const dropped = changes.flatMap((change) => droppedFields(change, attached.get(change.findId)));
   const lost = [...changes.flatMap(formerTexts), ...dropped.map(({ text }) => text)].flatMap(words);

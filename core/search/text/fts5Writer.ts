@@ -11,7 +11,9 @@ const PAGES_PER_TIDY = 64;
 
 // FTS5's automatic merging saves its work up and does a thousand pages in one unlucky write. It is
 // off, and each write merges its own share instead: some pages, and more for more text.
-const PAGES_PER_WRITE = 24;
+const PAGES_PER_WRITE = 3;
+/** Deleted rows get their whole segment rewritten, so an edit owes more. */
+const PAGES_PER_EDIT = 24;
 const CHARACTERS_PER_PAGE = 600;
 
 async function merge(tx: Db, pages: number): Promise<void> {
@@ -26,7 +28,7 @@ async function changeCount(tx: Db): Promise<number> {
 }
 
 export const textWriter: TextWriter = {
-  async add(tx, group, entries) {
+  async add(tx, group, entries, followsRemoval) {
     const mark = markOf(group);
     const marked = (words: string[]): string => (words.length ? mark + words.join(` ${mark}`) : "");
     // In ascending order and one statement, or FTS5 would write a segment for each row.
@@ -40,7 +42,8 @@ export const textWriter: TextWriter = {
       insert into searchText(rowid, terms) select value ->> 0, value ->> 1 from ${each(rows)}
     `.execute(tx);
     const characters = rows.reduce((sum, [, terms]) => sum + terms.length, 0);
-    await merge(tx, PAGES_PER_WRITE + characters / CHARACTERS_PER_PAGE);
+    const pages = followsRemoval ? PAGES_PER_EDIT : PAGES_PER_WRITE;
+    await merge(tx, pages + characters / CHARACTERS_PER_PAGE);
     const used = new Set<string>();
     for (const { title, fields } of entries) {
       for (const field of [title, ...fields]) for (const word of field) used.add(word);

@@ -32,7 +32,7 @@ export interface TextIndex {
 
 /** How the text engine is kept up to date. */
 export interface TextWriter {
-  add(tx: Db, group: number, entries: readonly TextEntry[]): Promise<void>;
+  add(tx: Db, group: number, entries: readonly TextEntry[], followsRemoval: boolean): Promise<void>;
   remove(tx: Db, group: number, slots: readonly number[]): Promise<void>;
   /** Told after `remove` and `add`, with the words that the group may have lost. */
   forgetUnused(tx: Db, group: number, words: readonly string[]): Promise<void>;
