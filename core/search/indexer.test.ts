@@ -128,6 +128,16 @@ test("writes keep the text index merged, with no idle moment", async () => {
   expect((await shelf.search({ text: "sofa" })).total).toBe(63);
 });
 
+test("upkeep merges everything after many writes, and not after few", async () => {
+  const shelf = await Shelf.open();
+  for (let count = 0; count < 63; count++) await shelf.put("finds", { title: `Sofa ${count}` });
+  while (await tidySearchIndex(shelf.db));
+  expect(await segmentCount(shelf)).toBe(1);
+  await shelf.put("finds", { title: "Lamp" });
+  while (await tidySearchIndex(shelf.db));
+  expect(await segmentCount(shelf)).toBe(2);
+});
+
 test("upkeep clears deleted finds out of the text index and then says that it is done", async () => {
   const shelf = await Shelf.open();
   await shelf.putFinds([{ title: "Sofa" }]);

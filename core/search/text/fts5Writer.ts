@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import type { DialectAdapter } from "kysely";
 import type { Db } from "../../db/schema";
 import { indexTables } from "../tables";
 import { each, markOf, rowOf, rowsHolding } from "./fts5Rows";
@@ -16,6 +17,12 @@ const PAGES_PER_WRITE = 3;
 const PAGES_PER_EDIT = 24;
 const CHARACTERS_PER_PAGE = 600;
 
+/** Once this share of the finds has been written, upkeep merges everything into one segment. */
+const SHARE_BEFORE_WHOLE_MERGE = 0.1;
+/** By database, since it was opened or last merged whole. */
+const findsWritten = new WeakMap<DialectAdapter, number>();
+
+/** A negative number of pages starts a merge of all segments, which later calls go on with. */
 async function merge(tx: Db, pages: number): Promise<void> {
   await sql`
     insert into searchText(searchText, rank) values ('merge', cast(${pages} as integer))
@@ -27,8 +34,20 @@ async function changeCount(tx: Db): Promise<number> {
   return rows[0]?.count ?? 0;
 }
 
+async function isWholeMergeDue(tx: Db): Promise<boolean> {
+  const written = findsWritten.get(tx.getExecutor().adapter);
+  if (!written) return false;
+  const { finds } = await indexTables(tx)
+    .selectFrom("searchGroups")
+    .select((eb) => eb.fn.sum<number>("slots").as("finds"))
+    .executeTakeFirstOrThrow();
+  return written >= finds * SHARE_BEFORE_WHOLE_MERGE;
+}
+
 export const textWriter: TextWriter = {
   async add(tx, group, entries, followsRemoval) {
+    const { adapter } = tx.getExecutor();
+    findsWritten.set(adapter, (findsWritten.get(adapter) ?? 0) + entries.length);
     const mark = markOf(group);
     const marked = (words: string[]): string => (words.length ? mark + words.join(` ${mark}`) : "");
     // In ascending order and one statement, or FTS5 would write a segment for each row.
@@ -78,6 +97,10 @@ export const textWriter: TextWriter = {
     const before = await changeCount(tx);
     await merge(tx, PAGES_PER_TIDY);
     // The command itself counts as one change.
-    return (await changeCount(tx)) - before > 1;
+    if ((await changeCount(tx)) - before > 1) return true;
+    if (!(await isWholeMergeDue(tx))) return false;
+    findsWritten.delete(tx.getExecutor().adapter);
+    await merge(tx, -PAGES_PER_TIDY);
+    return true;
   },
 };
