@@ -1,3 +1,4 @@
+import { forgetSearchesNaming } from "../search/language/history";
 import type { Draft } from "./draft";
 import { readSetting, writeSetting } from "./settings";
 import { TRANSFER_TABLES } from "./transferTables";
@@ -5,6 +6,7 @@ import { TRANSFER_TABLES } from "./transferTables";
 /** Removes a group's rows, index, queues and settings from the device. */
 export async function purgeGroup(draft: Draft, groupId: string): Promise<void> {
   await draft.writer.forgetGroup(groupId);
+  await forgetSearchesNaming(draft.tx, groupId);
   for (const table of ["outbox", "settings", ...TRANSFER_TABLES] as const) {
     await draft.tx.deleteFrom(table).where("groupId", "=", groupId).execute();
     draft.topics.add(table);

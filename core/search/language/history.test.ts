@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import { createCollection, deleteCollection } from "../../device/actions/collections";
 import { createGroup } from "../../device/actions/groups";
 import { purgeGroup } from "../../device/purge";
 import { openDeviceStore } from "../../device/store";
@@ -40,4 +41,25 @@ test("a search that names a group is purged with it", async () => {
   await keepSearch(store, { text: "free", filters: [] });
   await store.write((draft) => purgeGroup(draft, id));
   expect(await texts(store)).toEqual(["free"]);
+});
+
+test.each([0, 1, 2])("a search that names three groups is purged with number %d", async (lost) => {
+  const store = await openStore();
+  const groups = [];
+  for (const name of ["Trip", "Flat", "Class"]) groups.push((await createGroup(store, name)).id);
+  const [trip = "", flat = "", lessons = ""] = groups;
+  const notes = await createCollection(store, { groupId: lessons, parentId: null, name: "Notes" });
+  const filters = [
+    including("groupIds", trip),
+    including("groupIds", flat),
+    including("collectionIds", notes.id),
+  ];
+  await keepSearch(store, { text: "all three", filters }, true);
+  await deleteCollection(store, notes.id);
+  await keepSearch(store, { text: "all three", filters });
+  const other = await createGroup(store, "Other");
+  await keepSearch(store, { text: "other", filters: [including("groupIds", other.id)] });
+
+  await store.write((draft) => purgeGroup(draft, [trip, flat, lessons][lost] ?? ""));
+  expect(await texts(store)).toEqual(["other"]);
 });

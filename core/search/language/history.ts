@@ -2,7 +2,8 @@ import type { DeviceDb } from "../../device/schema";
 import { readSetting, writeSetting } from "../../device/settings";
 import type { DeviceStore } from "../../device/store";
 import { Refusal } from "../../refusal";
-import type { SearchState } from "./filters";
+import { filtersOn } from "./filters";
+import type { SearchState, ValueField } from "./filters";
 import { printSearch } from "./print";
 
 export const HISTORY_LIMITS = { recent: 5, saved: 100 } as const;
@@ -11,6 +12,8 @@ export interface KeptSearch {
   state: SearchState;
   saved: boolean;
   usedAt: number;
+  /** It is purged with any of these, even after the collection that it named has been deleted. */
+  groupIds: string[];
 }
 
 const PREFIX = "search:";
@@ -26,31 +29,39 @@ export async function keptSearches(db: DeviceDb): Promise<KeptSearch[]> {
   return rows.map(({ json }) => JSON.parse(json) as KeptSearch).sort((a, b) => b.usedAt - a.usedAt);
 }
 
-/** The group that a search is about, with which it is purged. */
-async function groupNamedBy(db: DeviceDb, { filters }: SearchState): Promise<string | null> {
-  for (const filter of filters) {
-    if (filter.field === "groupIds") return filter.value;
-    if (filter.field !== "collectionIds") continue;
-    const collection = await db
-      .selectFrom("collections")
-      .select("groupId")
-      .where("id", "=", filter.value)
-      .executeTakeFirst();
-    if (collection) return collection.groupId;
-  }
-  return null;
+/** The groups that a search names, outright or through one of their collections. */
+async function groupsNamedBy(db: DeviceDb, { filters }: SearchState): Promise<string[]> {
+  const valuesOf = (field: ValueField): string[] =>
+    filtersOn(filters, field).map(({ value }) => value);
+  const collections = await db
+    .selectFrom("collections")
+    .select("groupId")
+    .where("id", "in", valuesOf("collectionIds"))
+    .execute();
+  return [...valuesOf("groupIds"), ...collections.map(({ groupId }) => groupId)];
 }
 
 async function forget(db: DeviceDb, states: readonly SearchState[]): Promise<void> {
   await db.deleteFrom("settings").where("key", "in", states.map(keyOf)).execute();
 }
 
+export async function forgetSearchesNaming(db: DeviceDb, groupId: string): Promise<void> {
+  const naming = (await keptSearches(db)).filter(({ groupIds }) => groupIds.includes(groupId));
+  await forget(
+    db,
+    naming.map(({ state }) => state),
+  );
+}
+
 /** Puts a search at the top of the recent ones, and saves or unsaves it when `saved` is given. */
 export function keepSearch(store: DeviceStore, state: SearchState, saved?: boolean): Promise<void> {
   return store.write(async ({ tx, now, topics }) => {
     const before = await readSetting<KeptSearch>(tx, keyOf(state));
-    const kept = { state, saved: saved ?? before?.saved ?? false, usedAt: now };
-    await writeSetting(tx, keyOf(state), kept, await groupNamedBy(tx, state));
+    const groupIds = [
+      ...new Set([...(before?.groupIds ?? []), ...(await groupsNamedBy(tx, state))]),
+    ];
+    const kept = { state, saved: saved ?? before?.saved ?? false, usedAt: now, groupIds };
+    await writeSetting(tx, keyOf(state), kept);
 
     const all = await keptSearches(tx);
     const recent = all.filter((search) => !search.saved).map((search) => search.state);
