@@ -1,19 +1,9 @@
+import { findsLabel } from "@finds/core/search/language/labels";
 import { signOut } from "../account/signIn";
 import type { Account } from "../account/stored";
 import { discard, queuedFinds } from "../queue/queue";
 import type { QueuedFind } from "../queue/queue";
-import {
-  box,
-  button,
-  countFinds,
-  element,
-  fill,
-  header,
-  link,
-  notice,
-  quiet,
-  showScreen,
-} from "./elements";
+import { box, button, element, fill, header, link, notice, quiet, showScreen } from "./elements";
 
 /** A refused find shows all that was typed, so that it can be copied before it is discarded. */
 function unsentCard(queued: QueuedFind, refresh: () => Promise<void>): HTMLElement {
@@ -38,7 +28,7 @@ export async function showAccount(account: Account, back: () => Promise<void>): 
   const warn = (): void =>
     fill(
       footer,
-      notice("danger", `Signing out discards ${countFinds(queued.length)} not yet sent.`),
+      notice("danger", `Signing out discards ${findsLabel(queued.length)} not yet sent.`),
       button("Sign out anyway", leave, "outlined"),
     );
   fill(footer, button("Sign out", queued.length > 0 ? warn : leave, "outlined"));

@@ -52,6 +52,4 @@ export function showScreen(...children: Child[]): void {
   document.querySelector<HTMLElement>("[autofocus]")?.focus();
 }
 
-export const countFinds = (count: number): string => `${count} ${count === 1 ? "find" : "finds"}`;
-
 export const listNames = (names: string[]): string => new Intl.ListFormat("en").format(names);

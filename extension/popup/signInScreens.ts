@@ -1,11 +1,12 @@
 import { ServerRefusal } from "@finds/core/api/http";
 import { parseServerAddress } from "@finds/core/links/serverAddress";
+import { findsLabel } from "@finds/core/search/language/labels";
 import { storage } from "wxt/utils/storage";
 import { requestCode, sentCode, signIn } from "../account/signIn";
 import type { SentCode } from "../account/signIn";
 import type { Account } from "../account/stored";
 import { queuedFinds } from "../queue/queue";
-import { button, countFinds, element, header, notice, quiet, showScreen } from "./elements";
+import { button, element, header, notice, quiet, showScreen } from "./elements";
 import { FieldError, form, labelled } from "./forms";
 
 const typedSignIn = storage.defineItem<Pick<Account, "server" | "contact">>("session:typedSignIn");
@@ -20,7 +21,7 @@ function blame(field: string): (error: unknown) => never {
 
 async function endedNotice(account: Account): Promise<HTMLElement> {
   const { length } = await queuedFinds(account);
-  const waiting = length > 0 ? ` to send ${countFinds(length)}` : "";
+  const waiting = length > 0 ? ` to send ${findsLabel(length)}` : "";
   return notice("info", `Your session has ended. Sign in again${waiting}.`);
 }
 
