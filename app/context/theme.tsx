@@ -17,7 +17,6 @@ export interface Theme {
 
 const STORAGE_KEY = "theme";
 
-// The default serves the error boundary, which is drawn outside every provider.
 const ThemeContext = createContext<Theme>({
   colors: palettes.light,
   scheme: "light",

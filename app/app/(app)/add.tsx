@@ -16,7 +16,7 @@ export default function AddFindRoute(): ReactNode {
   if (!type) return <TypePicker onPick={setType} />;
   const destinations = groupId
     ? { [groupId]: collectionId === UNSORTED ? [] : [collectionId] }
-    : {};
+    : undefined;
   return (
     <NewFind
       prefill={{ type }}

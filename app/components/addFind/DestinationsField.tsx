@@ -23,9 +23,9 @@ interface DestinationsFieldProps {
   onlyGroupId?: string;
 }
 
-function describe({ name, collections }: GroupOutline, chosen: string[]): string {
-  const names = collections.filter(({ id }) => chosen.includes(id)).map((each) => each.name);
-  return `${name} › ${names.join(", ") || "Unsorted"}`;
+function collectionNames({ collections }: GroupOutline, chosen: string[]): string {
+  const names = collections.filter(({ id }) => chosen.includes(id)).map(({ name }) => name);
+  return names.join(", ") || "Unsorted";
 }
 
 export function DestinationsField({
@@ -41,10 +41,14 @@ export function DestinationsField({
     readGroupOutlines,
   );
   const groups = (all ?? []).filter(({ id }) => id === (onlyGroupId ?? id));
-  const summary = groups.flatMap((group) => {
-    const chosen = value[group.id];
-    return chosen ? describe(group, chosen) : [];
-  });
+  const ticked = groups.filter(({ id }) => id in value);
+  const rows =
+    ticked.length > 0
+      ? ticked.map((group) => ({
+          title: collectionNames(group, value[group.id] ?? []),
+          detail: group.name,
+        }))
+      : [{ title: "Choose a group and collection", detail: undefined }];
 
   function toggleGroup(groupId: string): void {
     const { [groupId]: chosen, ...others } = value;
@@ -72,13 +76,16 @@ export function DestinationsField({
     <View style={{ gap: 6 }}>
       <Text variant="label">Save to</Text>
       <Card padding="rows">
-        <ListRow
-          icon="folder-outline"
-          title={summary.join("; ") || "Choose a group and collection"}
-          aria-label={`Save to ${summary.join("; ") || "Choose a group and collection"}`}
-          chevron
-          onPress={() => setOpen(true)}
-        />
+        {rows.map((row, index) => (
+          <ListRow
+            key={index}
+            icon="folder-outline"
+            {...row}
+            aria-label={`Save to ${[row.title, row.detail].filter(Boolean).join(", ")}`}
+            chevron
+            onPress={() => setOpen(true)}
+          />
+        ))}
       </Card>
       <Sheet
         open={isOpen && !namingIn}

@@ -23,7 +23,6 @@ export function EditFind(detail: FindDetail): ReactNode {
   const [opened] = useState(() => formOfFind(find, localCurrency()));
   const [filedNow, setFiledNow] = useState(filedBefore);
   const form = useForm({ resolver: zodResolver(editedFindSchema), defaultValues: opened });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const link = useLinkDetails(form, find.url);
 
   const { submit, isBusy, error } = useSubmit(form, "title", async () => {
@@ -55,9 +54,7 @@ export function EditFind(detail: FindDetail): ReactNode {
           onChange={(chosen) => setFiledNow(chosen[find.groupId] ?? [])}
         />
       </FindFields>
-      <DiscardGuard
-        when={(isDirty || filedNow !== filedBefore) && !isSubmitting && !isSubmitSuccessful}
-      />
+      <DiscardGuard control={form.control} alsoChanged={filedNow !== filedBefore} />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import { space } from "@finds/core/look/tokens";
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/Button";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { FormField } from "@/components/ui/TextField";
 import { ContactFields } from "./ContactFields";
@@ -32,6 +34,7 @@ export function FindFields({ form, link, children }: FindFieldsProps): ReactNode
   });
   const opened = formState.defaultValues;
   const isWebPage = type === "link" || type === "product";
+  const [isPriced, setPriced] = useState(Boolean(opened?.price || opened?.brand));
   return (
     <>
       {isWebPage && (
@@ -41,24 +44,36 @@ export function FindFields({ form, link, children }: FindFieldsProps): ReactNode
       {type === "contact" && <ContactFields form={form} />}
       <FormField control={control} name="title" label="Title" placeholder={names.find(Boolean)} />
       {children}
-      <View style={styles.row}>
-        <FormField
-          control={control}
-          name="price"
-          label="Price"
-          inputMode="decimal"
-          style={styles.price}
+      {isWebPage || isPriced ? (
+        <>
+          <View style={styles.row}>
+            <FormField
+              control={control}
+              name="price"
+              label="Price"
+              inputMode="decimal"
+              style={styles.price}
+            />
+            <FormField
+              control={control}
+              name="currency"
+              label="Currency"
+              autoCapitalize="characters"
+              autoCorrect={false}
+              style={styles.currency}
+            />
+          </View>
+          <FormField control={control} name="brand" label="Brand" />
+        </>
+      ) : (
+        <Button
+          variant="plain"
+          icon="add"
+          label="Price and brand"
+          style={styles.more}
+          onPress={() => setPriced(true)}
         />
-        <FormField
-          control={control}
-          name="currency"
-          label="Currency"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          style={styles.currency}
-        />
-      </View>
-      <FormField control={control} name="brand" label="Brand" />
+      )}
       <FormField control={control} name="note" label="Note" multiline />
       <FormField
         control={control}
@@ -73,7 +88,7 @@ export function FindFields({ form, link, children }: FindFieldsProps): ReactNode
       {(isWebPage || Boolean(opened?.imageUrl)) && <PictureField form={form} />}
       {isWebPage && (
         <SegmentedControl
-          kind="choice"
+          showLabel
           label="Type"
           options={WEB_TYPES}
           value={type}
@@ -86,6 +101,7 @@ export function FindFields({ form, link, children }: FindFieldsProps): ReactNode
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-start", gap: space.md },
+  more: { alignSelf: "flex-start", marginVertical: -space.sm },
   price: { flex: 2 },
   currency: { flex: 1 },
 });

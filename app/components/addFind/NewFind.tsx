@@ -17,6 +17,7 @@ import { Screen } from "@/components/ui/Screen";
 import { showToast } from "@/components/ui/Toast";
 import { useSubmit } from "@/components/ui/useSubmit";
 import { useDevice } from "@/context/device";
+import { useGroups } from "@/hooks/useGroups";
 import { AlreadySaved } from "./AlreadySaved";
 import { AttachmentField } from "./AttachmentField";
 import { DestinationsField } from "./DestinationsField";
@@ -26,7 +27,8 @@ import { useLinkDetails } from "./useLinkDetails";
 
 interface NewFindProps {
   prefill: Partial<FindFormValues> & Pick<FindFormValues, "type">;
-  destinations: Destinations;
+  /** Without them, a person's only group is ticked, also if it arrives after the form has opened. */
+  destinations?: Destinations;
   attachment?: Attachment | null;
   shareKey?: string;
   subtitle?: string;
@@ -39,7 +41,10 @@ export function NewFind(props: NewFindProps): ReactNode {
   const { prefill, shareKey, onSaved } = props;
   const { store } = useDevice();
   const { files } = useTransfers();
-  const [destinations, setDestinations] = useState(props.destinations);
+  const [chosen, setDestinations] = useState(props.destinations);
+  const [firstGroup, ...otherGroups] = useGroups().data ?? [];
+  const destinations =
+    chosen ?? (firstGroup && otherGroups.length === 0 ? { [firstGroup.id]: [] } : {});
   const [attachment, setAttachment] = useState(props.attachment ?? null);
   const form = useForm({
     resolver: zodResolver(newFindSchema),
@@ -49,7 +54,7 @@ export function NewFind(props: NewFindProps): ReactNode {
       ...prefill,
     },
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { isDirty } = form.formState;
   const link = useLinkDetails(form);
   const groupIds = Object.keys(destinations);
 
@@ -94,7 +99,7 @@ export function NewFind(props: NewFindProps): ReactNode {
         <DestinationsField value={destinations} onChange={setDestinations} />
         {link.url && <AlreadySaved url={link.url} groupIds={groupIds} />}
       </FindFields>
-      <DiscardGuard when={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <DiscardGuard control={form.control} />
     </Screen>
   );
 }

@@ -2,10 +2,9 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { PlaceMap } from "@/components/map/PlaceMap";
-import { PlaceSearch } from "@/components/places/PlaceSearch";
 import type { PickedPlace } from "@/components/places/PlaceSearch";
+import { PlaceSheet } from "@/components/places/PlaceSheet";
 import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { FormField } from "@/components/ui/TextField";
 import { enter } from "./findForm";
@@ -20,7 +19,6 @@ export function PlaceFields({ form }: { form: FindForm }): ReactNode {
 
   function pick({ kind, name, lat, lng }: PickedPlace): void {
     enter(form, { position: { lat, lng }, ...(kind !== "current" && { placeName: name }) });
-    setSearching(false);
   }
 
   return (
@@ -41,9 +39,7 @@ export function PlaceFields({ form }: { form: FindForm }): ReactNode {
           (at ? `Pinned at ${at}. Tap the map to move the pin.` : "Tap the map to drop a pin.")}
       </Text>
       <FormField control={control} name="placeName" label="Place name" />
-      <Sheet open={isSearching} onClose={() => setSearching(false)} title="Where is it?" tall>
-        <PlaceSearch onPick={pick} autoFocus />
-      </Sheet>
+      <PlaceSheet open={isSearching} onClose={() => setSearching(false)} onPick={pick} />
     </>
   );
 }

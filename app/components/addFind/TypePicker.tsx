@@ -17,7 +17,7 @@ export function TypePicker({ onPick }: { onPick: (type: FindType) => void }): Re
         {FIND_TYPES.map((type) => (
           <Card key={type} padding="none" style={styles.tile} onPress={() => onPick(type)}>
             <IconTile name={FIND_KINDS[type].icon} size={48} />
-            <Text variant="label" centered>
+            <Text variant="label" centered numberOfLines={1} adjustsFontSizeToFit>
               {FIND_KINDS[type].label}
             </Text>
           </Card>
@@ -31,10 +31,10 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   tile: {
     flexGrow: 1,
-    minWidth: "28%",
+    flexBasis: "28%",
     alignItems: "center",
     gap: space.sm,
     paddingVertical: space.lg,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
   },
 });

@@ -20,7 +20,7 @@ export function Breadcrumb({ group, path }: { group: Step; path: Step[] }): Reac
         <Fragment key={step.id}>
           <Touchable
             role="link"
-            style={styles.step}
+            style={[styles.step, styles.above]}
             onPress={() =>
               step === group
                 ? router.dismissTo(groupHref)
@@ -45,5 +45,6 @@ export function Breadcrumb({ group, path }: { group: Step; path: Step[] }): Reac
 
 const styles = StyleSheet.create({
   trail: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
-  step: { maxWidth: 200, minHeight: 44, alignItems: "center", justifyContent: "center" },
+  step: { maxWidth: "100%", minHeight: 44, alignItems: "center", justifyContent: "center" },
+  above: { maxWidth: "42%" },
 });

@@ -1,10 +1,10 @@
 import type { CollectionNode } from "@finds/core/collections/tree";
 import { space } from "@finds/core/look/tokens";
 import { UNSORTED } from "@finds/core/search/query";
+import { findsLabel } from "@finds/core/search/language/labels";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { countOfFinds } from "@/components/finds/SortBar";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { CollectionMenu } from "./CollectionMenu";
@@ -28,7 +28,7 @@ export function CollectionLinks({ groupId, tree, parent }: CollectionLinksProps)
   const [isAdding, setAdding] = useState(false);
   const [rows, setRows] = useState(FIRST_ROWS);
   const nodes = parent?.children ?? [...tree.values()];
-  const countIn = (id: string): string | undefined => counts && countOfFinds(counts[id] ?? 0);
+  const countIn = (id: string): string | undefined => counts && findsLabel(counts[id] ?? 0);
 
   return (
     <View style={{ gap: space.xs }}>

@@ -99,7 +99,7 @@ function MenuSheet({ node, tree, onDeleted, step, onStep }: MenuSheetProps): Rea
       title={name}
       actions={[
         { label: "Add sub-collection", icon: "add", onPress: () => onStep("add") },
-        { label: "Rename", icon: "pencil-outline", onPress: () => onStep("rename") },
+        { label: "Rename", icon: "create-outline", onPress: () => onStep("rename") },
         place > 0 && { label: "Move up", icon: "arrow-up", onPress: () => shift(-1) },
         place < siblings.length - 1 && {
           label: "Move down",

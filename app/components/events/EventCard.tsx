@@ -1,6 +1,7 @@
 import type { EventSummary } from "@finds/core/device/reads/events";
 import { eventTimes } from "@finds/core/events/eventTimes";
 import { space } from "@finds/core/look/tokens";
+import { findsLabel } from "@finds/core/search/language/labels";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -15,8 +16,7 @@ export function EventCard({ summary, now }: { summary: EventSummary; now: number
   const { event, answers, ownAnswer, findIds } = summary;
   const times = eventTimes(event, { now });
   const own = ownAnswer && ANSWERS[ownAnswer];
-  const attached =
-    findIds.length > 0 && `${findIds.length} ${findIds.length === 1 ? "find" : "finds"}`;
+  const attached = findIds.length > 0 && findsLabel(findIds.length);
   const details = [event.placeName, attached].filter(Boolean).join(" · ");
   return (
     <Card testID="event" onPress={() => router.push(`/events/${event.id}`)} style={styles.card}>

@@ -1,8 +1,7 @@
 import { eventForm } from "@finds/core/events/eventForm";
 import type { EventDetails, EventFormValues } from "@finds/core/events/eventForm";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { ErrorBanner } from "@/components/ui/Banner";
@@ -10,6 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { DiscardGuard } from "@/components/ui/DiscardGuard";
 import { Screen } from "@/components/ui/Screen";
 import { FormField } from "@/components/ui/TextField";
+import { useSubmit } from "@/components/ui/useSubmit";
 import { AttachmentsField } from "./AttachmentsField";
 import { PlaceField } from "./PlaceField";
 import { TimeFields } from "./TimeFields";
@@ -30,30 +30,19 @@ interface EventFormProps {
 export function EventForm({ isNew, start, save, onSaved }: EventFormProps): ReactNode {
   const form = useForm({ resolver: zodResolver(eventForm), defaultValues: start.values });
   const [findIds, setFindIds] = useState(start.findIds);
-  const saving = useMutation({ mutationFn: (details: EventDetails) => save(details, findIds) });
-  const isChanged = form.formState.isDirty || findIds !== start.findIds;
+  const { submit, isBusy, error } = useSubmit(form, "title", async (details) =>
+    onSaved((await save(details, findIds)).id),
+  );
 
-  // Leaves after the render that has lowered the guard.
-  const savedId = saving.data?.id;
-  const leave = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (savedId) leave(savedId);
-  }, [savedId]);
-
-  const submit = form.handleSubmit((details) => saving.mutate(details));
   const footer = (
     <>
-      <ErrorBanner error={saving.error} />
-      <Button
-        label={isNew ? "Create event" : "Save"}
-        busy={saving.isPending || saving.isSuccess}
-        onPress={() => void submit()}
-      />
+      <ErrorBanner error={error} />
+      <Button label={isNew ? "Create event" : "Save"} busy={isBusy} onPress={submit} />
     </>
   );
   return (
     <Screen title={isNew ? "New event" : "Edit event"} scroll footer={footer}>
-      <DiscardGuard when={isChanged && !saving.isPending && !saving.isSuccess} />
+      <DiscardGuard control={form.control} alsoChanged={findIds !== start.findIds} />
       <FormField control={form.control} name="title" label="Title" />
       <PlaceField form={form} isNew={isNew} />
       <TimeFields form={form} />

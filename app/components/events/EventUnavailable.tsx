@@ -21,7 +21,6 @@ export function EventUnavailable({ query, missing }: EventUnavailableProps): Rea
       ) : (
         <EmptyState
           icon="calendar-outline"
-          tone="neutral"
           title={`This ${missing} isn't here`}
           message={
             online

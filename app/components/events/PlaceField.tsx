@@ -6,11 +6,10 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import type { UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
-import { PlaceSearch } from "@/components/places/PlaceSearch";
 import type { PickedPlace } from "@/components/places/PlaceSearch";
+import { PlaceSheet } from "@/components/places/PlaceSheet";
 import { Chip } from "@/components/ui/Chip";
 import { IconButton } from "@/components/ui/IconButton";
-import { Sheet } from "@/components/ui/Sheet";
 import { FormField } from "@/components/ui/TextField";
 
 export type EventFormState = UseFormReturn<EventFormValues, unknown, EventDetails>;
@@ -35,7 +34,6 @@ export function PlaceField({ form, isNew }: { form: EventFormState; isNew: boole
     pin(lat, lng);
     // People mean the local time of where they'll be. A saved event isn't moved by a new pin.
     if (isNew) setValue("timeZone", usableZone(zoneAt(lat, lng)), EDITED);
-    setSearching(false);
   }
 
   return (
@@ -56,9 +54,7 @@ export function PlaceField({ form, isNew }: { form: EventFormState; isNew: boole
       {isPinned && (
         <Chip label="Pinned on the map" icon="location" selected onRemove={() => pin(null, null)} />
       )}
-      <Sheet open={isSearching} onClose={() => setSearching(false)} title="Where is it?" tall>
-        <PlaceSearch onPick={pick} autoFocus />
-      </Sheet>
+      <PlaceSheet open={isSearching} onClose={() => setSearching(false)} onPick={pick} />
     </View>
   );
 }

@@ -62,6 +62,7 @@ function ZoneChoice({ control }: Pick<EventFormState, "control">): ReactNode {
   return (
     <SegmentedControl
       label="Time zone"
+      showLabel
       options={options}
       value={field.value}
       onChange={field.onChange}

@@ -75,7 +75,7 @@ export function FindScreen(detail: FindDetail): ReactNode {
       )}
       <Heading find={find} />
       {note !== null && <LinkedText text={note} />}
-      {contactJson !== null && <ContactPreview contactJson={contactJson} />}
+      {contactJson !== null && <ContactPreview contactJson={contactJson} title={find.title} />}
       <ReactionsBar findId={find.id} />
       {!isPlace && map}
       <FindOrigin {...detail} />

@@ -56,7 +56,7 @@ export function ReactionsBar({ findId }: { findId: string }): ReactNode {
         </Text>
       ))}
       <Sheet open={isChoosing} onClose={() => setChoosing(false)} title="React">
-        <View style={styles.row}>
+        <View style={styles.grid}>
           {MORE.map((emoji) => (
             <Touchable
               key={emoji}
@@ -67,7 +67,9 @@ export function ReactionsBar({ findId }: { findId: string }): ReactNode {
                 toggle(emoji);
               }}
             >
-              <Text variant="screenTitle">{emoji}</Text>
+              <Text variant="screenTitle" allowFontScaling={false}>
+                {emoji}
+              </Text>
             </Touchable>
           ))}
         </View>
@@ -78,5 +80,6 @@ export function ReactionsBar({ findId }: { findId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
-  choice: { width: 52, height: 52, alignItems: "center", justifyContent: "center" },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  choice: { width: "16.66%", height: 52, alignItems: "center", justifyContent: "center" },
 });

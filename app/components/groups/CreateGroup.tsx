@@ -27,7 +27,7 @@ export function CreateGroup(): ReactNode {
   const [people, setPeople] = useState<Invitee[]>([]);
   const [invitingTo, setInvitingTo] = useState<Group | null>(null);
   const form = useForm({ defaultValues: { name: "" }, resolver: zodResolver(groupFields) });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { isSubmitting } = form.formState;
 
   const share = useSubmit(form, "name", async ({ name }) =>
     setInvitingTo(await createGroup(store, name)),
@@ -73,7 +73,7 @@ export function CreateGroup(): ReactNode {
         people={people}
         onClose={() => invitingTo && openGroup(invitingTo)}
       />
-      <DiscardGuard when={(isDirty || people.length > 0) && !isSubmitting && !isSubmitSuccessful} />
+      <DiscardGuard control={form.control} alsoChanged={people.length > 0} />
     </Screen>
   );
 }

@@ -64,5 +64,5 @@ function NoGroups(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: space.lg, paddingTop: space.xs },
+  content: { flexGrow: 1, padding: space.lg },
 });

@@ -34,7 +34,7 @@ export function SyncBadge(): ReactNode {
   const { colors } = useTheme();
   const { sync } = useDevice();
   const { text, icon, tone } = describe(useSyncStatus());
-  const { ink, tint } = TONES[tone];
+  const { ink } = TONES[tone];
   return (
     <Touchable
       testID="sync-badge"
@@ -42,9 +42,9 @@ export function SyncBadge(): ReactNode {
       onPress={() => sync.wake()}
       style={styles.target}
     >
-      <View style={[styles.pill, { backgroundColor: colors[tint] }]}>
+      <View style={[styles.pill, { backgroundColor: colors.surface }]}>
         <Icon name={icon} size={16} color={ink} />
-        <Text variant="label" color={ink} maxFontSizeMultiplier={1.2}>
+        <Text variant="label" color={ink} style={styles.text}>
           {text}
         </Text>
       </View>
@@ -53,7 +53,8 @@ export function SyncBadge(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center", marginRight: space.xs },
+  target: { alignSelf: "flex-start", justifyContent: "center", maxWidth: "100%" },
+  text: { flexShrink: 1 },
   pill: {
     flexDirection: "row",
     alignItems: "center",

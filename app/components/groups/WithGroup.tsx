@@ -16,7 +16,7 @@ export function WithGroup({ groupId, children }: WithGroupProps): ReactNode {
   const { data: group, error, isFetching, refetch } = useGroup(groupId);
   if (group) return children(group);
   return (
-    <Screen>
+    <Screen title="Group">
       {error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : isFetching ? (

@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   invite: { alignItems: "center", gap: space.xs },
   // Scanners want dark on light, whatever the theme.
   qr: { padding: space.lg, borderRadius: radius.card, backgroundColor: palettes.light.surface },
-  code: { letterSpacing: 4 },
+  code: { marginTop: space.xs, letterSpacing: 4 },
   link: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
-  url: { flexShrink: 1 },
+  url: { flexShrink: 1, minWidth: 0 },
 });

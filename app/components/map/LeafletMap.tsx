@@ -56,7 +56,7 @@ export default function LeafletMap(props: LeafletMapProps): ReactNode {
       const { lat, lng } = latlng.wrap();
       void latest().onPick?.({ lat, lng });
     });
-    created.on("moveend", async () => {
+    async function labelTowns(): Promise<void> {
       const bounds = created.getBounds();
       const { lat, lng } = bounds.getCenter();
       const spans = {
@@ -66,9 +66,11 @@ export default function LeafletMap(props: LeafletMapProps): ReactNode {
       const labels = await latest().townsIn({ lat, lng, ...spans });
       towns.clearLayers();
       for (const label of labels) towns.addLayer(townMarker(label));
-    });
+    }
+    created.on("moveend", labelTowns);
     setMap(created.setView([25, 0], zoom.world));
-    return () => void created.remove();
+    // After a resize, Leaflet reports the move late, even on a map that has been removed.
+    return () => void created.off("moveend", labelTowns).remove();
   }, []);
 
   const { lat, lng } = position ?? {};

@@ -14,6 +14,10 @@ export const MAP_HEIGHT = 220;
 /** Past the deepest tiles the map zooms on by enlarging them, until one pixel fills a tile. */
 export const ZOOM = { world: 1, tiles: 5, pin: 8, deepest: 13 } as const;
 
-export async function townsIn(area: MapArea): Promise<TownLabel[]> {
-  return townLabels(await deviceGazetteer(), area);
+/** Without the towns, which a browser may be too late to fetch, the map still shows its pin. */
+export function townsIn(area: MapArea): Promise<TownLabel[]> {
+  return deviceGazetteer().then(
+    (towns) => townLabels(towns, area),
+    () => [],
+  );
 }

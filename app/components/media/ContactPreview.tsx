@@ -7,11 +7,13 @@ import { showError } from "@/components/ui/Toast";
 
 const open = (link: string): void => void Linking.openURL(link).catch(showError);
 
-export function ContactPreview({ contactJson }: { contactJson: string }): ReactNode {
-  const { name, phones, emails } = readContact(contactJson);
+export function ContactPreview(props: { contactJson: string; title: string }): ReactNode {
+  const { name, phones, emails } = readContact(props.contactJson);
+  const otherName = name !== props.title && name;
+  if (!otherName && phones.length + emails.length === 0) return null;
   return (
     <Card padding="rows">
-      {name ? <ListRow icon="person-outline" title={name} /> : null}
+      {otherName ? <ListRow icon="person-outline" title={otherName} /> : null}
       {phones.map((phone, at) => (
         <ListRow
           key={at}

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { Linking, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { showError } from "@/components/ui/Toast";
 import { PageView } from "@/platform/viewers";
@@ -16,6 +17,7 @@ const PAGE_HEIGHT = 440;
 /** The page loads only when asked for, so that a site can't see who in a group looked at a find. */
 export function LinkPreview({ find, url }: { find: Find; url: string }): ReactNode {
   const [showsPage, setShowsPage] = useState(false);
+  const site = readableDomain(find.domain ?? "");
   return (
     <Card padding="none">
       {showsPage ? (
@@ -29,18 +31,18 @@ export function LinkPreview({ find, url }: { find: Find; url: string }): ReactNo
         <WidePicture sources={[find.imageUrl]} label={find.title} />
       )}
       <View style={styles.actions}>
-        <Button
-          variant="plain"
+        <ListRow
           icon="open-outline"
-          label={readableDomain(find.domain ?? "")}
-          aria-label={`Open ${readableDomain(find.domain ?? "")}`}
-          style={styles.site}
+          title={site}
+          aria-label={`Open ${site}`}
           onPress={() => Linking.openURL(url).catch(showError)}
-        />
-        <Button
-          variant="plain"
-          label={showsPage ? "Hide preview" : "Preview"}
-          onPress={() => setShowsPage(!showsPage)}
+          trailing={
+            <Button
+              variant="plain"
+              label={showsPage ? "Hide preview" : "Preview"}
+              onPress={() => setShowsPage(!showsPage)}
+            />
+          }
         />
       </View>
     </Card>
@@ -49,12 +51,5 @@ export function LinkPreview({ find, url }: { find: Find; url: string }): ReactNo
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-  },
-  site: { flexShrink: 1 },
+  actions: { paddingHorizontal: space.lg },
 });

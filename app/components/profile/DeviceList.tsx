@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { ErrorBanner } from "@/components/ui/Banner";
+import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import type { IconName } from "@/components/ui/Icon";
@@ -15,6 +15,7 @@ import { timeAgo } from "@/components/ui/timeAgo";
 import { useDevice } from "@/context/device";
 import { PERSISTED } from "@/device/queryCache";
 import { useMinute } from "@/hooks/useMinute";
+import { useSyncStatus } from "@/hooks/useSyncStatus";
 
 const PLATFORMS: Record<string, { name: string; icon: IconName }> = {
   ios: { name: "iPhone or iPad", icon: "phone-portrait-outline" },
@@ -37,12 +38,13 @@ const devicesShape = z.object({
 export function DeviceList(): ReactNode {
   const { api } = useDevice();
   const now = useMinute();
+  const { online, syncing } = useSyncStatus();
   const [leaving, setLeaving] = useState<{ id: string; name: string }>();
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ["devices"],
     queryFn: () => api.call("/devices", { shape: devicesShape }),
-    // A tab stays mounted, so this is what asks again each time that it is opened.
-    enabled: useIsFocused(),
+    // A tab stays mounted, so this is what asks again when it is opened and after each sync.
+    enabled: useIsFocused() && online !== false && !syncing,
     ...PERSISTED,
   });
   const devices = [...(data?.devices ?? [])].sort((a, b) => Number(b.current) - Number(a.current));
@@ -50,8 +52,21 @@ export function DeviceList(): ReactNode {
   return (
     <>
       <SectionHeader icon="phone-portrait-outline" title="Devices" />
-      <ErrorBanner error={error} onRetry={refetch} />
-      {isPending && <LoadingState />}
+      {online === false ? (
+        <Banner
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message={
+            data
+              ? "Offline. This list may be out of date."
+              : "Your devices show when you're online."
+          }
+        />
+      ) : isPending ? (
+        <LoadingState />
+      ) : (
+        <ErrorBanner error={error} onRetry={refetch} />
+      )}
       {data && (
         <Card padding="rows">
           {devices.map(({ id, platform, lastSyncAt, current }) => {

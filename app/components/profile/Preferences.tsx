@@ -21,6 +21,7 @@ export function Preferences(): ReactNode {
       </Card>
       <SegmentedControl
         label="Theme"
+        showLabel
         options={THEMES}
         value={preference}
         onChange={setPreference}

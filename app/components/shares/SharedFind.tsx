@@ -9,7 +9,6 @@ import { Button } from "@/components/ui/Button";
 import { errorMessage } from "@/components/ui/errorMessage";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState, LoadingState } from "@/components/ui/States";
-import { useGroups } from "@/hooks/useGroups";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
 import { attach } from "@/platform/pickers";
 
@@ -24,7 +23,6 @@ interface SharedFindProps {
 export function SharedFind({ share, waiting = 0, onDone }: SharedFindProps): ReactNode {
   const shareKey = shareKeyOf(share);
   const [savesAgain, setSavesAgain] = useState(false);
-  const groups = useGroups().data;
   const { data, error } = useLocalQuery(
     ["share", shareKey],
     [],
@@ -35,7 +33,7 @@ export function SharedFind({ share, waiting = 0, onDone }: SharedFindProps): Rea
     { gcTime: 0, retry: false },
   );
 
-  if (!data || !groups) {
+  if (!data) {
     const skip = { label: waiting > 0 ? "Skip it" : "Close", onPress: () => onDone("/") };
     return (
       <Screen title="Add a find">
@@ -70,7 +68,6 @@ export function SharedFind({ share, waiting = 0, onDone }: SharedFindProps): Rea
     );
   }
 
-  const [onlyGroup] = groups.length === 1 ? groups : [];
   return (
     <NewFind
       prefill={{
@@ -79,7 +76,6 @@ export function SharedFind({ share, waiting = 0, onDone }: SharedFindProps): Rea
         ...(attachment && { type: findTypeFor(attachment.mime) }),
       }}
       attachment={attachment}
-      destinations={onlyGroup ? { [onlyGroup.id]: [] } : {}}
       shareKey={shareKey}
       subtitle={waiting > 0 ? `${waiting} more after this one` : undefined}
       onSaved={(groupId) => onDone(`/groups/${groupId}?segment=finds`)}

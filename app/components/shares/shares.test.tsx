@@ -53,7 +53,7 @@ test("a share to the running app opens prefilled, and saves to the chosen collec
   expect(await screen.findByDisplayValue(PAGE)).toBeVisible();
   await press(/^Save to/);
   await fireEvent.press(await screen.findByText("Sights"));
-  await screen.findByText("Lisbon trip › Sights");
+  await screen.findByRole("button", { name: "Save to Sights, Lisbon trip" });
   await press("Save");
   await screen.findByText("1 find");
   expect(await savedFinds()).toMatchObject([{ url: PAGE, title: "Belém tower", source: "share" }]);

@@ -45,13 +45,10 @@ export function Avatar({ person, size = 36, shape }: AvatarProps): ReactNode {
   );
 }
 
-interface AvatarStackProps {
-  people: readonly Person[];
-  size?: number;
-  max?: number;
-}
+const STACK = { size: 24, max: 4 };
 
-export function AvatarStack({ people, size = 24, max = 4 }: AvatarStackProps): ReactNode {
+export function AvatarStack({ people }: { people: readonly Person[] }): ReactNode {
+  const { size, max } = STACK;
   const { colors } = useTheme();
   const shown = people.slice(0, max);
   const more = people.length - shown.length;

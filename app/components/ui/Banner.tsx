@@ -46,13 +46,15 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[tint] }, style]}
     >
       <Icon name={icon} size={20} color={ink} />
-      <View style={styles.texts}>
-        <Text variant="label" color={ink}>
-          {message}
-        </Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="label" color={ink}>
+            {message}
+          </Text>
+          {detail ? <Text variant="caption">{detail}</Text> : null}
+        </View>
+        {action && <Button variant="plain" label={action.label} onPress={() => action.onPress()} />}
       </View>
-      {action && <Button variant="plain" label={action.label} onPress={() => action.onPress()} />}
       {onDismiss && <IconButton icon="close" label="Dismiss" color={ink} onPress={onDismiss} />}
     </View>
   );
@@ -80,5 +82,20 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.tile,
   },
-  texts: { flex: 1, gap: 2, paddingVertical: 10 },
+  // Under large text the button drops below the message.
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    gap: 2,
+    paddingVertical: 10,
+    paddingRight: space.sm,
+  },
 });

@@ -10,7 +10,6 @@ interface ConfirmSheetProps extends Pick<SheetProps, "open" | "onClose" | "title
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  variant?: "danger" | "primary";
   /** The sheet waits for it, then closes. If it throws, the sheet stays and says why. */
   onConfirm: () => unknown;
 }
@@ -19,7 +18,6 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel = "Cancel",
-  variant = "danger",
   onConfirm,
   ...sheet
 }: ConfirmSheetProps): ReactNode {
@@ -34,7 +32,7 @@ export function ConfirmSheet({
       <ErrorBanner error={confirm.error} />
       <Button
         label={confirmLabel}
-        variant={variant}
+        variant="danger"
         busy={confirm.isPending}
         onPress={() => confirm.mutate()}
       />

@@ -8,13 +8,13 @@ import type { ButtonProps } from "./Button";
 /** Bottom padding that lets a list's last row scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 88;
 
-export function FloatingButton({ icon = "add", ...rest }: ButtonProps): ReactNode {
+export function FloatingButton(props: Pick<ButtonProps, "label" | "onPress">): ReactNode {
   const { colors } = useTheme();
   return (
     <Button
-      icon={icon}
+      icon="add"
       style={[styles.floating, { boxShadow: `0 4px 12px -4px ${colors.scrim}` }]}
-      {...rest}
+      {...props}
     />
   );
 }

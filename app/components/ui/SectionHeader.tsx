@@ -25,5 +25,5 @@ export function SectionHeader({ icon, title, action }: SectionHeaderProps): Reac
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -10,6 +10,8 @@ import { Touchable } from "./Touchable";
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
+  /** Writes the label above, as a form's fields have it. */
+  showLabel?: boolean;
   options: readonly { value: Value; label: string; unread?: number }[];
   value: Value | null;
   onChange: (value: Value) => void;
@@ -20,6 +22,7 @@ interface SegmentedControlProps<Value extends string> {
 
 export function SegmentedControl<Value extends string>({
   label,
+  showLabel,
   options,
   value,
   onChange,
@@ -28,7 +31,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const isTabs = kind === "tabs";
-  return (
+  const track = (
     <View
       role={isTabs ? "tablist" : "radiogroup"}
       aria-label={label}
@@ -61,9 +64,17 @@ export function SegmentedControl<Value extends string>({
       })}
     </View>
   );
+  if (!showLabel) return track;
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {track}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: 6 },
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radius.tile },
   segment: {
     flexGrow: 1,

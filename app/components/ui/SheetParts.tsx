@@ -35,7 +35,7 @@ export const sheetStyles = StyleSheet.create({
     paddingRight: space.sm,
     paddingTop: space.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   body: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

@@ -11,7 +11,6 @@ interface SwitchRowProps {
   detail?: string;
   icon?: IconName;
   value: boolean;
-  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
@@ -21,13 +20,12 @@ export function SwitchRow(props: SwitchRowProps): ReactNode {
   return <ListRow title={title} detail={detail} icon={icon} trailing={<Control {...props} />} />;
 }
 
-function SystemSwitch({ title, value, disabled, onChange }: SwitchRowProps): ReactNode {
+function SystemSwitch({ title, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Switch
       aria-label={title}
       value={value}
-      disabled={disabled}
       onValueChange={onChange}
       trackColor={{ false: colors.fieldOutline, true: colors.accentText }}
     />
@@ -35,14 +33,13 @@ function SystemSwitch({ title, value, disabled, onChange }: SwitchRowProps): Rea
 }
 
 /** react-native-web's own switch is too small for a thumb. */
-function DrawnSwitch({ title, value, disabled, onChange }: SwitchRowProps): ReactNode {
+function DrawnSwitch({ title, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
       aria-label={title}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.target}
     >

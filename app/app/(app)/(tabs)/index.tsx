@@ -10,16 +10,14 @@ export default function GroupsRoute(): ReactNode {
     <Screen
       variant="tab"
       title="Groups"
+      band={<SyncBadge />}
       actions={
-        <>
-          <SyncBadge />
-          <IconButton
-            variant="primary"
-            icon="add"
-            label="New group"
-            onPress={() => router.push("/groups/new")}
-          />
-        </>
+        <IconButton
+          variant="primary"
+          icon="add"
+          label="New group"
+          onPress={() => router.push("/groups/new")}
+        />
       }
     >
       <GroupList />

@@ -5,10 +5,16 @@ import { Credits } from "@/components/profile/Credits";
 import { DeviceList } from "@/components/profile/DeviceList";
 import { Preferences } from "@/components/profile/Preferences";
 import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
 
 export default function ProfileRoute(): ReactNode {
   return (
-    <Screen variant="tab" title="Profile" scroll>
+    <Screen
+      variant="tab"
+      title="Profile"
+      band={<Text color="quietText">Your account and its devices</Text>}
+      scroll
+    >
       <AccountCard />
       <DeviceList />
       <Preferences />
