@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 import type { Server } from "./server";
 
-export function button(within: Page | Locator, name: string): Locator {
+export function button(within: Page | Locator, name: string | RegExp): Locator {
   return within.getByRole("button", { name, exact: true });
 }
 

@@ -15,8 +15,8 @@ export interface Device {
   page: Page;
   context: BrowserContext;
   /** Airplane mode: HTTP and the socket are cut, and the browser knows it. */
-  goOffline(): Promise<void>;
-  goOnline(): Promise<void>;
+  goOffline: () => Promise<void>;
+  goOnline: () => Promise<void>;
   /** Cuts the connection although the browser still believes that it is online. */
   loseServer(): void;
 }
@@ -84,9 +84,10 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-/** Fails on anything that axe rates serious or critical. */
-export async function expectAccessible(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+/** Fails on anything that axe rates serious or critical, under all its rules or only these. */
+export async function expectAccessible(page: Page, rules?: string[]): Promise<void> {
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
   const faults = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`));
