@@ -1,11 +1,10 @@
 import type { Locator, Page } from "@playwright/test";
+import { button } from "./support/screens";
 import { expect, expectAccessible, test } from "./support/test";
 
 const eventsOf = (groupId: string): { path: string } => ({
   path: `/groups/${groupId}?segment=events`,
 });
-const button = (page: Page, name: string): Locator =>
-  page.getByRole("button", { name, exact: true });
 const field = (page: Page, label: string): Locator => page.getByLabel(label, { exact: true });
 const inLisbon = {
   timeZone: "Europe/Lisbon",

@@ -1,7 +1,8 @@
 import type { Find } from "@finds/core/records/types";
 import type { Page } from "@playwright/test";
 import { expect, test } from "../support/test";
-import { button, expectCount, expectFinds, openFilter, searchBox, showFinds } from "./screen";
+import { button } from "../support/screens";
+import { expectCount, expectFinds, openFilter, searchBox, showFinds } from "./screen";
 
 test("5. Reaction filter", async ({ newPerson, openDevice }) => {
   const [ana, ben] = [await newPerson("Ana"), await newPerson("Ben")];

@@ -1,15 +1,8 @@
 import type { Locator } from "@playwright/test";
 import type { Person } from "../support/person";
 import { expect, expectAccessible, test } from "../support/test";
-import {
-  button,
-  cards,
-  expectCount,
-  expectFinds,
-  openFilter,
-  searchBox,
-  showFinds,
-} from "./screen";
+import { button } from "../support/screens";
+import { cards, expectCount, expectFinds, openFilter, searchBox, showFinds } from "./screen";
 
 const CHIPS =
   "Date,Found by,Collection,Reactions,Price,Brand,Site,Located near,Found near,Type,Tag,Group".split(

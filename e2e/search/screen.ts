@@ -1,10 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
+import { button } from "../support/screens";
 import { expect } from "../support/test";
 
 export const searchBox = (page: Page): Locator =>
   page.getByRole("searchbox", { name: "Search finds" });
-export const button = (scope: Page | Locator, name: string | RegExp): Locator =>
-  scope.getByRole("button", { name, exact: true });
 export const cards = (page: Page): Locator =>
   page.getByTestId("find-card").filter({ visible: true });
 

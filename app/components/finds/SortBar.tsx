@@ -17,9 +17,6 @@ const SORT_LABELS = {
 
 export type ListSort = keyof typeof SORT_LABELS;
 
-export const countOfFinds = (count: number): string =>
-  count === 1 ? "1 find" : `${count.toLocaleString()} finds`;
-
 interface SortBarProps {
   total: number;
   sort: ListSort;
