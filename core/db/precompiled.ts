@@ -1,9 +1,14 @@
-import type { Compilable, CompiledQuery } from "kysely";
+import type { Compilable, CompiledQuery, Kysely } from "kysely";
 import { inChunks } from "../lists";
 import type { Db } from "./schema";
 
 /** Keeps a statement well under SQLite's 32,766 parameters, even if it names the list twice. */
 const LONGEST_LIST = 512;
+
+/** SQL that was compiled for one database serves any other of the same dialect. */
+export function dialectOf<Tables>(db: Kysely<Tables>): unknown {
+  return db.getExecutor().adapter.constructor;
+}
 
 class Blank {
   readonly name: string;
@@ -20,11 +25,13 @@ class Blank {
 export function precompiled<Values extends Record<string, string | number>, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
-  let query: CompiledQuery<Row> | undefined;
+  const queries = new Map<unknown, CompiledQuery<Row>>();
   return async (db, values) => {
+    let query = queries.get(dialectOf(db));
     if (!query) {
       const blanks = Object.keys(values).map((name) => [name, new Blank(name)]);
       query = build(db, Object.fromEntries(blanks) as Values).compile();
+      queries.set(dialectOf(db), query);
     }
     const parameters = query.parameters.map((each) =>
       each instanceof Blank ? values[each.name] : each,

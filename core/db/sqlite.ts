@@ -65,17 +65,22 @@ function sqliteDriver(sqlite: SqliteConnection): Driver {
       throw new Error("This driver doesn't stream rows");
     },
   };
-  const run = async (sql: string): Promise<void> => {
-    await sqlite.query(sql, []);
+  // A reader has the only connection that writes, so it needs no transaction for a steady view.
+  let isWriting = false;
+  const mark = async (boundary: string): Promise<void> => {
+    if (isWriting) await sqlite.query(boundary, []);
   };
   return {
     init: async () => {},
     acquireConnection: async () => connection,
     releaseConnection: async () => {},
-    beginTransaction: () => run("begin"),
-    commitTransaction: () => run("commit"),
+    async beginTransaction(_connection, { accessMode }) {
+      isWriting = accessMode !== "read only";
+      await mark("begin");
+    },
+    commitTransaction: () => mark("commit"),
     // On a full disk SQLite has rolled back already, and this error would hide that one.
-    rollbackTransaction: () => run("rollback").catch(() => {}),
+    rollbackTransaction: () => mark("rollback").catch(() => {}),
     destroy: async () => sqlite.close(),
   };
 }

@@ -1,4 +1,5 @@
 import type { CompiledQuery, Kysely } from "kysely";
+import { dialectOf } from "./precompiled";
 
 type Row = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, Row>>;
@@ -21,7 +22,7 @@ function compileUpsert(db: AnyDb, table: string, key: string[], rows: Row[]): Co
     .compile();
 }
 
-const upserts = new Map<string, CompiledQuery>();
+const upsertsByDialect = new Map<unknown, Map<string, CompiledQuery>>();
 
 /**
  * Inserts or overwrites rows that have the same columns. They go a power of two at a time, since
@@ -33,6 +34,8 @@ export async function upsertRows<Tables, Table extends keyof Tables & string>(
   key: (keyof Tables[Table] & string)[],
   rows: readonly Row[],
 ): Promise<void> {
+  const upserts = upsertsByDialect.get(dialectOf(db)) ?? new Map<string, CompiledQuery>();
+  upsertsByDialect.set(dialectOf(db), upserts);
   const columns = Object.keys(rows[0] ?? {});
   for (let done = 0, count = MOST_ROWS; done < rows.length; done += count) {
     while (count > rows.length - done) count /= 2;

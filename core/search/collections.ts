@@ -1,7 +1,7 @@
 import { groupBy } from "../lists";
 import { FILED_IN } from "./columns/definitions";
 import type { FindSet } from "./columns/findSet";
-import type { CollectionLink } from "./columns/memory";
+import type { CollectionLink } from "./columns/reader";
 import { UNSORTED } from "./query";
 import type { Scope } from "./scope";
 

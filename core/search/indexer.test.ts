@@ -159,13 +159,26 @@ test("memory keeps the groups in use and forgets the least recent past its capac
   const groups = await indexTables(shelf.db).selectFrom("searchGroups").selectAll().execute();
   const memory = new ColumnMemory(1);
   const firstBlock = async (used: typeof groups): Promise<unknown> => {
-    memory.use(used);
-    return (await memory.read(shelf.db, used, FIND_COLUMNS.foundAt))[0];
+    return (await memory.use(used).read(shelf.db, used, FIND_COLUMNS.foundAt))[0];
   };
   const block = await firstBlock(groups);
   expect(await firstBlock(groups)).toBe(block);
   await firstBlock(groups.slice(1));
   expect(await firstBlock(groups)).not.toBe(block);
+});
+
+test("a search that began before a write doesn't get the columns from after it", async () => {
+  const [older, newer] = [await Shelf.open(), await Shelf.open()];
+  for (const shelf of [older, newer, newer]) await shelf.put("finds", {});
+  const memory = new ColumnMemory();
+  const findsSeenBy = async ({ db }: Shelf): Promise<number | undefined> => {
+    const groups = await indexTables(db).selectFrom("searchGroups").selectAll().execute();
+    const [blocks] = await memory.use(groups).read(db, groups, FIND_COLUMNS.foundAt);
+    return blocks?.[0]?.present.count();
+  };
+  const seen = [];
+  for (const shelf of [newer, older, newer]) seen.push(await findsSeenBy(shelf));
+  expect(seen).toEqual([2, 1, 2]);
 });
 
 test("a find that was shown is shown afresh after an edit of a field that isn't searched", async () => {

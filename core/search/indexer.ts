@@ -10,9 +10,10 @@ import { ColumnWriter } from "./columns/writer";
 import { advanceGroup, releaseSlots, storedSlots, takeSlots } from "./slots";
 import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
+import { textEngineOf } from "./text/engines";
 import { attachedFields, ownFields, withinLimit } from "./text/fields";
 import type { Field } from "./text/fields";
-import { textWriter } from "./text/fts5Writer";
+import { forgetUnusedWords, learnWords } from "./text/lexicon";
 import { wordsOf } from "./text/words";
 
 interface SlotChange extends FindChange {
@@ -81,7 +82,7 @@ function droppedFields(change: FindChange, attached: Field[] | undefined): Field
 
 async function updateText(tx: Db, group: IndexedGroup, changes: SlotChange[]): Promise<void> {
   const outdated = changes.filter((change) => !isNew(change)).map(({ slot }) => slot);
-  if (outdated.length > 0) await textWriter.remove(tx, group.number, outdated);
+  if (outdated.length > 0) await textEngineOf(tx).remove(tx, group.number, outdated);
 
   const live = changes.filter((change) => !isGone(change));
   const unwritten = await liveRecords(tx, "finds", "id", idsOf(live.filter(({ row }) => !row)));
@@ -92,11 +93,13 @@ async function updateText(tx: Db, group: IndexedGroup, changes: SlotChange[]): P
     const fields = [...ownFields(find), ...withinLimit(attached.get(findId))];
     return { slot, title: words(find.title), fields: fields.map(({ text }) => words(text)) };
   });
-  if (entries.length > 0) await textWriter.add(tx, group.number, entries, outdated.length > 0);
+  if (entries.length > 0)
+    await textEngineOf(tx).add(tx, group.number, entries, outdated.length > 0);
+  await learnWords(tx, group.number, entries);
 
   const dropped = changes.flatMap((change) => droppedFields(change, attached.get(change.findId)));
   const lost = [...changes.flatMap(formerTexts), ...dropped.map(({ text }) => text)].flatMap(words);
-  if (lost.length > 0) await textWriter.forgetUnused(tx, group.number, lost);
+  if (lost.length > 0) await forgetUnusedWords(tx, group.number, lost);
 }
 
 async function updateGroup(tx: Db, groupId: string, finds: Map<string, FindChange>): Promise<void> {
@@ -125,13 +128,13 @@ export async function dropGroupFromSearchIndex(tx: Db, groupId: string): Promise
     .returning("number")
     .executeTakeFirst();
   if (!group) return;
-  for (const table of ["searchSlots", "searchColumns"] as const) {
+  for (const table of ["searchSlots", "searchColumns", "searchWords"] as const) {
     await tables.deleteFrom(table).where("groupNumber", "=", group.number).execute();
   }
-  await textWriter.removeGroup(tx, group.number);
+  await textEngineOf(tx).removeGroup(tx, group.number);
 }
 
 /** One step of a few milliseconds, for idle moments after writes. True while more is left. */
 export function tidySearchIndex(db: Db): Promise<boolean> {
-  return db.transaction().execute((tx) => textWriter.tidy(tx));
+  return db.transaction().execute((tx) => textEngineOf(tx).tidy(tx));
 }

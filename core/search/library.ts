@@ -1,12 +1,20 @@
 import { precompiled } from "../db/precompiled";
 import type { Db } from "../db/schema";
 import { Refusal } from "../refusal";
+import type { ColumnMemory } from "./columns/memory";
 import { matchingFinds } from "./filters";
+import type { FindMemory } from "./findMemory";
 import type { SearchQuery } from "./query";
 import { Scope } from "./scope";
-import type { SearchMemory } from "./scope";
+import type { Sources } from "./scope";
 import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
+
+/** What searches of one database keep between them. Neither part holds answers. */
+export interface SearchMemory {
+  columns: ColumnMemory;
+  finds: FindMemory;
+}
 
 const groupsOfMember = precompiled((db, { userId }: { userId: string }) =>
   indexTables(db)
@@ -19,17 +27,16 @@ const groupsOfMember = precompiled((db, { userId }: { userId: string }) =>
 /** One person's groups for the length of one request. Nothing else can be searched through it. */
 export class Library {
   private readonly db: Db;
-  private readonly memory: SearchMemory;
+  private readonly sources: Sources;
   private readonly memberOf: Set<string>;
   private readonly groups: IndexedGroup[];
   private readonly scopes = new Map<string, Scope>();
 
   private constructor(db: Db, memory: SearchMemory, memberOf: Set<string>, groups: IndexedGroup[]) {
     this.db = db;
-    this.memory = memory;
+    this.sources = { columns: memory.columns.use(groups), finds: memory.finds };
     this.memberOf = memberOf;
     this.groups = groups;
-    memory.columns.use(groups);
   }
 
   static async open(db: Db, memory: SearchMemory, userId: string): Promise<Library> {
@@ -49,7 +56,7 @@ export class Library {
       throw new Refusal("not_a_member", "groupIds: You aren't a member of this group");
     }
     const searched = this.groups.filter(({ groupId }) => !key || groupIds.includes(groupId));
-    scope = new Scope(this.db, this.memory, searched);
+    scope = new Scope(this.db, this.sources, searched);
     this.scopes.set(key, scope);
     return scope;
   }

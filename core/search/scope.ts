@@ -3,15 +3,15 @@ import type { Find } from "../records/types";
 import type { Column, LabelColumn, NumberColumn } from "./columns/definitions";
 import { FindSet } from "./columns/findSet";
 import type { LabelIndex } from "./columns/labels";
-import { blockCount } from "./columns/memory";
-import type { CollectionLink, ColumnMemory } from "./columns/memory";
+import { blockCount } from "./columns/reader";
+import type { CollectionLink, ColumnReader } from "./columns/reader";
 import type { FindMemory } from "./findMemory";
 import type { IndexedGroup, ScopedGroup } from "./tables";
 import { TextFilter } from "./text/textFilter";
 
-/** What searches of one database keep between them. Neither part holds answers. */
-export interface SearchMemory {
-  columns: ColumnMemory;
+/** What one search reads through. */
+export interface Sources {
+  columns: ColumnReader;
   finds: FindMemory;
 }
 
@@ -20,13 +20,13 @@ export class Scope {
   readonly db: Db;
   readonly groups: ScopedGroup[] = [];
   readonly blocks: number = 0;
-  private readonly memory: SearchMemory;
+  private readonly sources: Sources;
   private readonly columns = new Map<Column, unknown[]>();
   private readonly texts = new Map<string, TextFilter>();
 
-  constructor(db: Db, memory: SearchMemory, groups: readonly IndexedGroup[]) {
+  constructor(db: Db, sources: Sources, groups: readonly IndexedGroup[]) {
     this.db = db;
-    this.memory = memory;
+    this.sources = sources;
     for (const group of groups) {
       const { groupId, number, slots, version } = group;
       const blocks = blockCount(group);
@@ -41,7 +41,7 @@ export class Scope {
 
   /** A label column, group by group. */
   async labels(column: LabelColumn): Promise<[ScopedGroup, LabelIndex][]> {
-    const indexes = await this.memory.columns.read(this.db, this.groups, column);
+    const indexes = await this.sources.columns.read(this.db, this.groups, column);
     return this.groups.map((group, at) => [group, indexes[at] as LabelIndex]);
   }
 
@@ -49,7 +49,7 @@ export class Scope {
   async blocksOf<Block>(column: Column<never, Block[]>): Promise<Block[]> {
     let blocks = this.columns.get(column) as Block[] | undefined;
     blocks ??= ([] as Block[]).concat(
-      ...(await this.memory.columns.read(this.db, this.groups, column)),
+      ...(await this.sources.columns.read(this.db, this.groups, column)),
     );
     this.columns.set(column, blocks);
     return blocks;
@@ -58,18 +58,18 @@ export class Scope {
   /** An on-demand column again, with the gap at this block filled. */
   async withBlock<Block>(column: Column<never, Block[]>, block: number): Promise<Block[]> {
     const group = this.groupOf(block);
-    await this.memory.columns.readRun(this.db, group, column, block - group.firstBlock);
+    await this.sources.columns.readRun(this.db, group, column, block - group.firstBlock);
     this.columns.delete(column);
     return this.blocksOf(column);
   }
 
   collections(): Promise<CollectionLink[][]> {
-    return this.memory.columns.collections(this.db, this.groups);
+    return this.sources.columns.collections(this.db, this.groups);
   }
 
   records(page: readonly { id: string; block: number }[]): Promise<Find[]> {
     const wanted = page.map(({ id, block }) => ({ id, group: this.groupOf(block) }));
-    return this.memory.finds.read(this.db, wanted);
+    return this.sources.finds.read(this.db, wanted);
   }
 
   none(): FindSet {

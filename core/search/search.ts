@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Db } from "../db/schema";
+import { inSteadyView } from "../db/steadyView";
 import { parseOrRefuse } from "../refusal";
 import { countByCollection } from "./collections";
 import { ColumnMemory } from "./columns/memory";
@@ -12,11 +13,11 @@ import { priceDistribution } from "./insights/prices";
 import { unjudgedFinds } from "./insights/unjudged";
 import { waysOut } from "./insights/waysOut";
 import { Library } from "./library";
+import type { SearchMemory } from "./library";
 import { rankedFinds } from "./page";
 import { searchQuerySchema } from "./query";
 import type { SearchQuery } from "./query";
 import type { SearchResult } from "./result";
-import type { SearchMemory } from "./scope";
 import { tiersOf } from "./sorts";
 import { correctText } from "./text/correction";
 
@@ -66,9 +67,7 @@ function inLibrary<Result>(
 ): Promise<Result> {
   const memory = memories.get(db) ?? { columns: new ColumnMemory(), finds: new FindMemory() };
   memories.set(db, memory);
-  const run = async (held: Db): Promise<Result> => read(await Library.open(held, memory, userId));
-  // Holding the one connection keeps writes from landing between this search's reads.
-  return db.isTransaction ? run(db) : db.connection().execute(run);
+  return inSteadyView(db, async (view) => read(await Library.open(view, memory, userId)));
 }
 
 /** Searches the groups that the person is a member of. Throws a refusal that names a bad field. */

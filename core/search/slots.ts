@@ -1,3 +1,4 @@
+import { precompiled } from "../db/precompiled";
 import { ROWS_PER_STATEMENT } from "../db/records";
 import type { Db } from "../db/schema";
 import { upsertRows } from "../db/upsertRows";
@@ -5,17 +6,23 @@ import { inChunks } from "../lists";
 import { indexTables } from "./tables";
 import type { IndexedGroup } from "./tables";
 
+const advanceKnownGroup = precompiled(
+  (tx, { groupId, added }: { groupId: string; added: number }) =>
+    indexTables(tx)
+      .updateTable("searchGroups")
+      .set((eb) => ({ slots: eb("slots", "+", added), version: eb("version", "+", 1) }))
+      .where("groupId", "=", groupId)
+      .returningAll(),
+);
+
 /** Moves the group to its next version, and adds this many slots at its end. */
-export function advanceGroup(tx: Db, groupId: string, added: number): Promise<IndexedGroup> {
+export async function advanceGroup(tx: Db, groupId: string, added: number): Promise<IndexedGroup> {
+  // Not an upsert, which in PostgreSQL would use up a group number each time.
+  const [known] = await advanceKnownGroup(tx, { groupId, added });
+  if (known) return known;
   return indexTables(tx)
     .insertInto("searchGroups")
     .values({ groupId, slots: added, version: 1 })
-    .onConflict((conflict) =>
-      conflict.column("groupId").doUpdateSet((eb) => ({
-        slots: eb("searchGroups.slots", "+", added),
-        version: eb("searchGroups.version", "+", 1),
-      })),
-    )
     .returningAll()
     .executeTakeFirstOrThrow();
 }

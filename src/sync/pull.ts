@@ -1,6 +1,7 @@
 import type { PullReply } from "@finds/core/api/shapes";
 import { storedVersions } from "@finds/core/db/records";
 import type { Db } from "@finds/core/db/schema";
+import { inSteadyView } from "@finds/core/db/steadyView";
 import { groupBy } from "@finds/core/lists";
 import { TABLE_NAMES } from "@finds/core/records/tables";
 import type { TableName } from "@finds/core/records/types";
@@ -132,7 +133,7 @@ export async function pullChanges(
 ): Promise<PullReply> {
   const epoch = await ledger.epoch();
   const seen = decodeCursor(since, epoch);
-  return ledger.db.transaction().execute(async (tx) => {
+  return inSteadyView(ledger.db, async (tx) => {
     const { addresses, positions, remaining } = await nextPage(tx, userId, seen);
     const revoked = await revocationsOf(tx, { userId });
     return {

@@ -1,6 +1,7 @@
 import type { Db } from "../../db/schema";
+import { textEngineOf } from "./engines";
 import { byCodePoint } from "./fold";
-import { textIndex } from "./fts5";
+import { wordsLike } from "./lexicon";
 import { termsOf } from "./terms";
 import { letterCount } from "./words";
 
@@ -25,13 +26,13 @@ async function commonestNeighbour(
   groups: readonly number[],
   word: string,
 ): Promise<string | undefined> {
-  const like = await textIndex.wordsLike(db, groups, word);
+  const like = await wordsLike(db, groups, word);
   if (like.some((other) => other.startsWith(word))) return undefined;
   const letters = Array.from(word);
   const near = like.filter((other) => oneEditApart(letters, Array.from(other)));
   const neighbours = [...new Set(near)].sort(byCodePoint);
   if (neighbours.length < 2) return neighbours[0];
-  const counts = await textIndex.findCounts(db, groups, neighbours);
+  const counts = await textEngineOf(db).findCounts(db, groups, neighbours);
   return neighbours[counts.indexOf(Math.max(...counts))];
 }
 

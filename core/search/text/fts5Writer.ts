@@ -3,8 +3,7 @@ import type { DialectAdapter } from "kysely";
 import type { Db } from "../../db/schema";
 import { indexTables } from "../tables";
 import { each, markOf, rowOf, rowsHolding } from "./fts5Rows";
-import { forgetWords, learnWords } from "./lexicon";
-import type { TextWriter } from "./textIndex";
+import type { TextWriter } from "./textEngine";
 
 /** Too short to be a term, so no phrase can include it. */
 const BETWEEN_FIELDS = " 0 ";
@@ -44,7 +43,7 @@ async function isWholeMergeDue(tx: Db): Promise<boolean> {
   return written >= finds * SHARE_BEFORE_WHOLE_MERGE;
 }
 
-export const textWriter: TextWriter = {
+export const fts5Writer: TextWriter = {
   async add(tx, group, entries, followsRemoval) {
     const { adapter } = tx.getExecutor();
     findsWritten.set(adapter, (findsWritten.get(adapter) ?? 0) + entries.length);
@@ -63,11 +62,6 @@ export const textWriter: TextWriter = {
     const characters = rows.reduce((sum, [, terms]) => sum + terms.length, 0);
     const pages = followsRemoval ? PAGES_PER_EDIT : PAGES_PER_WRITE;
     await merge(tx, pages + characters / CHARACTERS_PER_PAGE);
-    const used = new Set<string>();
-    for (const { title, fields } of entries) {
-      for (const field of [title, ...fields]) for (const word of field) used.add(word);
-    }
-    await learnWords(tx, group, used);
   },
 
   async remove(tx, group, slots) {
@@ -75,17 +69,23 @@ export const textWriter: TextWriter = {
     await sql`delete from searchText where rowid in (select value from ${each(rows)})`.execute(tx);
   },
 
-  async forgetUnused(tx, group, words) {
+  async addSpellings(tx, group, spellings) {
+    const { rows } = await sql<{ spelling: string }>`
+      insert or ignore into searchWords select ${group}, value from ${each(spellings.sort())}
+      returning spelling
+    `.execute(tx);
+    return rows.map((row) => row.spelling);
+  },
+
+  async unused(tx, group, words) {
     const { rows } = await sql<{ word: string }>`
-      select asked.value as word from ${each([...new Set(words)])} as asked
+      select asked.value as word from ${each(words)} as asked
       where not exists (select 1 from ${rowsHolding([group])})
     `.execute(tx);
-    const unused = rows.map((row) => row.word);
-    await forgetWords(tx, group, unused);
+    return rows.map((row) => row.word);
   },
 
   async removeGroup(tx, group) {
-    await indexTables(tx).deleteFrom("searchWords").where("groupNumber", "=", group).execute();
     await sql`
       delete from searchText
       where rowid >= cast(${rowOf(group, 0)} as integer)

@@ -1,9 +1,9 @@
-import { sql } from "kysely";
-import { precompiled } from "../../db/precompiled";
 import { ROWS_PER_STATEMENT } from "../../db/records";
 import type { Db } from "../../db/schema";
 import { inChunks } from "../../lists";
 import { indexTables } from "../tables";
+import { textEngineOf } from "./engines";
+import type { TextEntry } from "./textEngine";
 import { letterCount } from "./words";
 
 // Each group's words, forwards and backwards, to look up a typo's neighbours by either end.
@@ -11,8 +11,9 @@ import { letterCount } from "./words";
 
 /** A shorter word is never a typo's neighbour. */
 const FEWEST_LETTERS = 3;
+/** Longer than a query, and short enough for an index entry in PostgreSQL. */
+const LONGEST = 600;
 const BACKWARDS = "<";
-const LAST_CHARACTER = "\u{10FFFF}";
 
 function reversed(word: string): string {
   let backwards = "";
@@ -20,31 +21,26 @@ function reversed(word: string): string {
   return backwards;
 }
 
-const listable = (words: Iterable<string>): string[] =>
-  [...words].filter((word) => word.length >= FEWEST_LETTERS && letterCount(word) >= FEWEST_LETTERS);
+const isListed = (word: string): boolean =>
+  word.length >= FEWEST_LETTERS && word.length <= LONGEST && letterCount(word) >= FEWEST_LETTERS;
 const backwardsSpelling = (word: string): string => BACKWARDS + reversed(word);
 
-/** Returns those that were new. */
-async function addSpellings(tx: Db, group: number, spellings: string[]): Promise<string[]> {
-  if (spellings.length === 0) return [];
-  const { rows } = await sql<{ spelling: string }>`
-    insert or ignore into searchWords
-    select ${group}, value from json_each(${JSON.stringify(spellings.sort())})
-    returning spelling
-  `.execute(tx);
-  return rows.map((row) => row.spelling);
+export async function learnWords(tx: Db, group: number, entries: TextEntry[]): Promise<void> {
+  const used = new Set<string>();
+  for (const { title, fields } of entries) {
+    for (const field of [title, ...fields]) for (const word of field) used.add(word);
+  }
+  const add = async (spellings: string[]): Promise<string[]> =>
+    spellings.length > 0 ? textEngineOf(tx).addSpellings(tx, group, spellings) : [];
+  const learnt = await add([...used].filter(isListed));
+  await add(learnt.map(backwardsSpelling));
 }
 
-export async function learnWords(tx: Db, group: number, words: Set<string>): Promise<void> {
-  const learnt = await addSpellings(tx, group, listable(words));
-  await addSpellings(tx, group, learnt.map(backwardsSpelling));
-}
-
-export async function forgetWords(tx: Db, group: number, words: string[]): Promise<void> {
-  for (const spellings of inChunks(
-    words.concat(words.map(backwardsSpelling)),
-    ROWS_PER_STATEMENT,
-  )) {
+/** Takes the words that the group may have lost, once its text is up to date. */
+export async function forgetUnusedWords(tx: Db, group: number, words: string[]): Promise<void> {
+  const unused = await textEngineOf(tx).unused(tx, group, [...new Set(words)].filter(isListed));
+  const both = unused.concat(unused.map(backwardsSpelling));
+  for (const spellings of inChunks(both, ROWS_PER_STATEMENT)) {
     await indexTables(tx)
       .deleteFrom("searchWords")
       .where("groupNumber", "=", group)
@@ -52,21 +48,6 @@ export async function forgetWords(tx: Db, group: number, words: string[]): Promi
       .execute();
   }
 }
-
-/** Those of about the word's length, or that start with it. */
-const spellingsStarting = precompiled(
-  (db, { groups, starts, word }: Record<"groups" | "starts" | "word", string>) => ({
-    compile: () =>
-      sql<{ spellings: string | null }>`
-        select group_concat(spelling) as spellings
-        from json_each(${groups}) as searched cross join json_each(${starts}) as start
-        cross join searchWords
-        where groupNumber = searched.value
-          and spelling >= start.value and spelling <= start.value || ${LAST_CHARACTER}
-          and (length(spelling) - length(${word}) between -1 and 2 or instr(spelling, ${word}) = 1)
-      `.compile(db),
-  }),
-);
 
 /** One edit spares the first half of a word or the second, unless it swaps across the middle. */
 export async function wordsLike(
@@ -79,11 +60,6 @@ export async function wordsLike(
   const part = (from: number, to?: number): string => letters.slice(from, to).join("");
   const swapped = part(0, middle - 1) + reversed(part(middle - 1, middle + 1)) + part(middle + 1);
   const starts = [part(0, middle), swapped, BACKWARDS + reversed(part(middle))];
-  const rows = await spellingsStarting(db, {
-    groups: JSON.stringify(groups),
-    starts: JSON.stringify(starts),
-    word,
-  });
-  const spellings = [...new Set(rows[0]?.spellings?.split(","))];
+  const spellings = [...new Set(await textEngineOf(db).spellings(db, groups, starts, word))];
   return spellings.map((each) => (each.startsWith(BACKWARDS) ? reversed(each.slice(1)) : each));
 }

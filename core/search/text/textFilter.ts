@@ -1,7 +1,7 @@
 import type { Db } from "../../db/schema";
 import type { FindSet } from "../columns/findSet";
 import type { ScopedGroup } from "../tables";
-import { textIndex } from "./fts5";
+import { textEngineOf } from "./engines";
 import { termsOf } from "./terms";
 import type { Terms } from "./terms";
 
@@ -40,7 +40,7 @@ export class TextFilter {
     if (groups.length === 0) return;
     const numbers = groups.map((group) => group.number);
     const needs = kind === "required" ? "all" : "any";
-    const matches = await textIndex.match(this.db, numbers, this.terms[kind], needs);
+    const matches = await textEngineOf(this.db).match(this.db, numbers, this.terms[kind], needs);
     matches.forEach(({ slots, titleSlots }, at) => {
       const group = groups[at] as ScopedGroup;
       this.waiting[kind].delete(group);

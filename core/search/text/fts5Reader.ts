@@ -1,9 +1,10 @@
 import { sql } from "kysely";
 import { precompiled } from "../../db/precompiled";
 import { each, markOf, ROWS_PER_GROUP, rowsHolding } from "./fts5Rows";
-import { wordsLike } from "./lexicon";
 import type { Term } from "./terms";
-import type { TextIndex, TextMatches } from "./textIndex";
+import type { TextMatches, TextReader } from "./textEngine";
+
+const LAST_CHARACTER = "\u{10FFFF}";
 
 /** Words hold only letters, digits and marks, so nothing typed can act as FTS5 syntax. */
 function expression(group: number, terms: readonly Term[], needs: "all" | "any"): string {
@@ -38,14 +39,32 @@ function matchesIn(listed: string): TextMatches {
   return { slots: slots.subarray(0, front), titleSlots: slots.subarray(back) };
 }
 
-export const textIndex: TextIndex = {
+const spellingsStarting = precompiled(
+  (db, { groups, starts, word }: Record<"groups" | "starts" | "word", string>) => ({
+    compile: () =>
+      sql<{ spellings: string | null }>`
+        select group_concat(spelling) as spellings
+        from json_each(${groups}) as searched cross join json_each(${starts}) as start
+        cross join searchWords
+        where groupNumber = searched.value
+          and spelling >= start.value and spelling <= start.value || ${LAST_CHARACTER}
+          and (length(spelling) - length(${word}) between -1 and 2 or instr(spelling, ${word}) = 1)
+      `.compile(db),
+  }),
+);
+
+export const fts5Reader: TextReader = {
   async match(db, groups, terms, needs) {
     const expressions = JSON.stringify(groups.map((group) => expression(group, terms, needs)));
     const rows = await matchingRows(db, { expressions });
     return rows.map((matched) => matchesIn(matched.rows ?? ""));
   },
 
-  wordsLike,
+  async spellings(db, groups, starts, word) {
+    const lists = { groups: JSON.stringify(groups), starts: JSON.stringify(starts) };
+    const [row] = await spellingsStarting(db, { ...lists, word });
+    return row?.spellings?.split(",") ?? [];
+  },
 
   async findCounts(db, groups, words) {
     const { rows } = await sql<{ finds: number }>`
