@@ -67,7 +67,7 @@ export function assembleParts(
     log,
     signals,
     ledger: createLedger({ db, signals, now }),
-    limiter: given.limiter ?? createRateLimiter(now),
+    limiter: given.limiter ?? createRateLimiter(db, now),
     courier: given.courier ?? createCourier(settings, publicUrl, log),
     flushed: given.flushed ?? (async () => {}),
     files: given.files ?? folderStore(settings.DATA_DIR),

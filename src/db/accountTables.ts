@@ -40,6 +40,8 @@ interface AccountTables {
     refreshExpiresAt: number;
   };
   secrets: { name: "accounts"; value: string };
+  /** Uses of a shared rate as of `at`. By `expiresAt` they have all been earned back. */
+  rateCounts: { keyHash: string; used: number; at: number; expiresAt: number };
 }
 
 export function accountTables(db: Db): Kysely<AccountTables> {

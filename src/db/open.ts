@@ -9,6 +9,7 @@ import type { SqliteConnection } from "@finds/core/db/sqlite";
 import { sql } from "kysely";
 import { createSyncTables } from "./migrations/001-sync";
 import { createAccountTables } from "./migrations/002-accounts";
+import { createRateTable } from "./migrations/003-rates";
 
 export const IN_MEMORY = ":memory:";
 
@@ -16,6 +17,7 @@ export const serverMigrations: Migrations = {
   ...sharedMigrations,
   "server/001-sync": createSyncTables,
   "server/002-accounts": createAccountTables,
+  "server/003-rates": createRateTable,
 };
 
 const PRAGMAS = [

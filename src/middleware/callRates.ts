@@ -1,6 +1,6 @@
 import type { MiddlewareHandler } from "hono";
 import type { AppEnv, Parts } from "../parts";
-import type { Rate } from "./rateLimiter";
+import type { Rate } from "./rate";
 
 /** Ceilings on runaway clients. Calls that cost money or can be guessed at have their own. */
 const CALLS_PER_NETWORK: Rate = { times: 6000, seconds: 60 };

@@ -3,7 +3,7 @@ import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 import { isFullDisk } from "../cli/failure";
-import { RateLimited } from "./rateLimiter";
+import { RateLimited } from "./rate";
 
 /** Any other refusal is a 400. */
 const STATUSES: Record<string, ContentfulStatusCode> = {

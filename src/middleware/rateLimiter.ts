@@ -1,67 +1,51 @@
-import { Refusal } from "@finds/core/refusal";
-
-/** Allows `times` at once, and earns them back evenly over `seconds`. */
-export interface Rate {
-  times: number;
-  seconds: number;
-}
-
-export class RateLimited extends Refusal {
-  readonly retryAfterSeconds: number;
-
-  constructor(retryAfterSeconds: number) {
-    const minutes = Math.ceil(retryAfterSeconds / 60);
-    const wait = minutes > 1 ? `${minutes} minutes` : "a minute";
-    super("rate_limited", `Too many attempts. Try again in ${wait}.`);
-    this.retryAfterSeconds = retryAfterSeconds;
-  }
-}
+import type { Db } from "@finds/core/db/schema";
+import { RateLimited, secondsUntilRoom, stillUsed } from "./rate";
+import type { Rate, Usage } from "./rate";
+import { createSharedLimiter } from "./sharedLimiter";
+import type { SharedLimiter } from "./sharedLimiter";
 
 /** Each `Rate` object has its own counts, so declare it once, as a constant. */
 export interface RateLimiter {
-  /** Counts one use, or throws `RateLimited`. */
+  /** Counts one use in this process's memory, or throws `RateLimited`. */
   take(rate: Rate, key: string): void;
-  /** Uncounts a use, for rates that only failures should add to. */
-  giveBack(rate: Rate, key: string): void;
+  /** For what can be guessed at or costs money: counted once for all processes. */
+  shared: SharedLimiter;
   /** Forgets the keys that have earned everything back. */
-  sweep(): void;
+  sweep(): Promise<void>;
 }
 
-export const noRateLimits: RateLimiter = { take() {}, giveBack() {}, sweep() {} };
+export const noRateLimits: RateLimiter = {
+  take() {},
+  shared: { async take() {}, async giveBack() {}, async sweep() {} },
+  async sweep() {},
+};
 
-interface Usage {
-  used: number;
-  at: number;
-}
-
-export function createRateLimiter(now: () => number): RateLimiter {
+export function createRateLimiter(db: Db, now: () => number): RateLimiter {
   const usages = new Map<Rate, Map<string, Usage>>();
+  const shared = createSharedLimiter(db, now);
 
   function usageOf(rate: Rate, key: string): Usage {
     const keys = usages.getOrInsertComputed(rate, () => new Map());
     const usage = keys.getOrInsertComputed(key, () => ({ used: 0, at: 0 }));
     const time = now();
-    // A clock that is set back must not count as use.
-    const earned = (Math.max(0, time - usage.at) * rate.times) / (rate.seconds * 1000);
-    usage.used = Math.max(0, usage.used - earned);
+    usage.used = stillUsed(rate, usage, time);
     usage.at = time;
     return usage;
   }
 
   return {
+    shared,
     take(rate, key) {
       const usage = usageOf(rate, key);
-      const excess = usage.used + 1 - rate.times;
-      if (excess > 0) throw new RateLimited(Math.ceil((excess * rate.seconds) / rate.times));
+      const wait = secondsUntilRoom(rate, usage.used);
+      if (wait > 0) throw new RateLimited(wait);
       usage.used++;
-    },
-    giveBack(rate, key) {
-      usageOf(rate, key).used--;
     },
     sweep() {
       for (const [rate, keys] of usages) {
         for (const key of keys.keys()) if (usageOf(rate, key).used === 0) keys.delete(key);
       }
+      return shared.sweep();
     },
   };
 }

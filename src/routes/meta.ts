@@ -3,7 +3,7 @@ import { webUrl } from "@finds/core/records/fields";
 import { Hono } from "hono";
 import { z } from "zod";
 import { readLink } from "../metadata/readLink";
-import { RateLimited } from "../middleware/rateLimiter";
+import { RateLimited } from "../middleware/rate";
 import { validate } from "../middleware/validate";
 import type { AppEnv, Parts } from "../parts";
 
