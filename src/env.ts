@@ -25,6 +25,8 @@ const origin = makeValidator<string>((input) => {
 /** A shell expands the `~`, but a `.env` file or a service manager doesn't. */
 const folder = makeValidator<string>((input) => input.replace(/^~(?=\/|$)/, () => homedir()));
 
+const trimmed = makeValidator<string>((input) => input.trim());
+
 const oneOf = (...choices: string[]) =>
   makeValidator<string>((input) => {
     const choice = input.trim().toLowerCase();
@@ -56,6 +58,20 @@ export const SETTINGS = {
     desc: "Address that people open, used in mail and invites; made from HOST and PORT if unset",
   }),
   DATA_DIR: folder({ default: "./data", desc: "Folder for the database and uploaded files" }),
+  S3_BUCKET: trimmed({
+    default: undefined,
+    desc: "Keeps uploaded files in this bucket of an S3-compatible store, not in DATA_DIR",
+  }),
+  S3_ENDPOINT: origin({
+    default: undefined,
+    desc: "Address of that store, without the bucket, such as https://s3.example.org",
+  }),
+  S3_REGION: trimmed({ default: "us-east-1", desc: "Region of the bucket" }),
+  S3_ACCESS_KEY_ID: trimmed({
+    default: undefined,
+    desc: "Key that may list, read, write and delete in the bucket",
+  }),
+  S3_SECRET_ACCESS_KEY: trimmed({ default: undefined, desc: "Secret of that key" }),
   SMTP_URL: addressWith(
     "smtp",
     "smtps",
@@ -100,6 +116,16 @@ export const SETTINGS = {
 
 export type Settings = ReturnType<typeof cleanEnv<typeof SETTINGS>>;
 
+const OBJECT_STORE = ["S3_BUCKET", "S3_ENDPOINT", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"];
+
+/** Half of them is a mistake, which would otherwise send files to the wrong place. */
+function objectStoreGaps(environment: Record<string, string | undefined>): string[] {
+  const given = OBJECT_STORE.filter((name) => environment[name]?.trim());
+  if (!given.includes("S3_BUCKET") && !given.includes("S3_ENDPOINT")) return [];
+  const missing = OBJECT_STORE.filter((name) => !given.includes(name));
+  return missing.map((name) => `${name}: must be set, since ${given[0]} is`);
+}
+
 /** Throws one error that names every setting at fault. */
 export function readSettings(
   environment: Record<string, string | undefined> = process.env,
@@ -107,6 +133,7 @@ export function readSettings(
   const settings = cleanEnv(environment, SETTINGS, {
     reporter({ errors }) {
       const faults = Object.entries(errors).map(([name, error]) => `${name}: ${error.message}`);
+      faults.push(...objectStoreGaps(environment));
       if (faults.length > 0) throw new EnvError(faults.join("\n"));
     },
   });

@@ -10,7 +10,7 @@ import type { Session } from "./auth/sessions";
 import type { Identity } from "./db/accountTables";
 import type { Settings } from "./env";
 import type { FileStore } from "./files/fileStore";
-import { folderStore } from "./files/folderStore";
+import { fileStoreFor } from "./files/fileStoreFor";
 import { createRateLimiter } from "./middleware/rateLimiter";
 import type { RateLimiter } from "./middleware/rateLimiter";
 import type { Socket } from "./realtime/connections";
@@ -70,7 +70,7 @@ export function assembleParts(
     limiter: given.limiter ?? createRateLimiter(db, now),
     courier: given.courier ?? createCourier(settings, publicUrl, log),
     flushed: given.flushed ?? (async () => {}),
-    files: given.files ?? folderStore(settings.DATA_DIR),
+    files: given.files ?? fileStoreFor(settings),
     checkIdToken: createIdTokenChecker(settings, providerKeyUrls, now),
     webFolder: given.webFolder ?? null,
     demoIdentity: given.demoIdentity ?? null,

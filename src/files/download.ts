@@ -11,7 +11,7 @@ export async function downloadReply(files: FileStore, file: FileRecord): Promise
   }
   const bytes = await files.open(file.id);
   if (!bytes) throw new Refusal("not_found", "This file is missing from the server's storage.");
-  return new Response(bytes, {
+  return new Response(await bytes.read(), {
     headers: {
       "Content-Type": inertMime(file.mime),
       "Content-Disposition": attachmentNamed(file.name ?? undefined),

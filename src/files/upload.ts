@@ -30,12 +30,12 @@ export async function receiveUpload(
   const announced = await fileToUpload(ledger.db, userId, id);
   if (announced.uploadedAt !== null) return announced.uploadedAt;
 
-  await using staged = await files.stage(ofExactSize(bytes, announced.sizeBytes));
+  await using staged = await files.stage(announced, ofExactSize(bytes, announced.sizeBytes));
   return await ledger.write(async (entry) => {
     // Meanwhile the find may have been deleted, its author removed, or a retry finished first.
     const file = await fileToUpload(entry.tx, userId, id);
     if (file.uploadedAt !== null) return file.uploadedAt;
-    await staged.keepAs(id);
+    await staged.keep();
     const uploadedAt = ledger.now();
     // `updatedAt` stays, so that this can't beat an edit that the author has yet to send.
     await entry.record({ table: "files", record: { ...file, uploadedAt } });
