@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
 interface Program {
@@ -18,6 +18,11 @@ const PROGRAMS = {
     names: ["firefox-esr", "firefox"],
     howToGet: "apt-get install firefox-esr",
   },
+  postgres: {
+    setting: "INITDB_PATH",
+    names: ["initdb"],
+    howToGet: "apt-get install postgresql",
+  },
   meilisearch: {
     setting: "MEILISEARCH_PATH",
     names: ["meilisearch"],
@@ -27,10 +32,15 @@ const PROGRAMS = {
 
 export type ProgramName = keyof typeof PROGRAMS;
 
+/** Debian keeps PostgreSQL's server programs off PATH. */
+function debianPostgresFolders(root = "/usr/lib/postgresql"): string[] {
+  return existsSync(root) ? readdirSync(root).map((release) => join(root, release, "bin")) : [];
+}
+
 /** Where a program that tests and benchmarks drive is: in its setting, or else on PATH. */
 export function programPath(name: ProgramName): string | undefined {
   const { setting, names } = PROGRAMS[name];
-  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const folders = [...(process.env.PATH?.split(delimiter) ?? []), ...debianPostgresFolders()];
   const candidates = names.flatMap((file) => folders.map((folder) => join(folder, file)));
   return process.env[setting] ?? candidates.find((path) => existsSync(path));
 }

@@ -10,8 +10,31 @@ interface Suite {
 
 const buildWeb = ["bun", "scripts/buildWeb.ts"];
 
+const bunTest = ["bun", "test", "--timeout", "60000"];
+const onPostgres = [
+  "bun",
+  "scripts/withPostgres.ts",
+  ...bunTest,
+  "--preload",
+  "./src/testing/shelvesOnPostgres.ts",
+];
+/** The server's tests, and those of search that look only at its answers. */
+const RERUN_ON_POSTGRES = [
+  "./src",
+  "./core/search/search.test.ts",
+  "./core/search/filters.test.ts",
+  "./core/search/paging.test.ts",
+  "./core/search/text",
+  "./core/search/insights",
+  "./core/search/columns",
+];
+
 const suites: Record<string, Suite> = {
-  server: { commands: [["bun", "test", "--timeout", "60000", "./core", "./src"]] },
+  server: { commands: [[...bunTest, "./core", "./src"]] },
+  postgres: {
+    commands: [[...onPostgres, ...RERUN_ON_POSTGRES, "./e2e/postgres"]],
+    needs: ["postgres"],
+  },
   phone: { commands: [["jest"]], cwd: "app" },
   bundles: { commands: [["bun", "run", "export:phones"]], cwd: "app" },
   web: { commands: [buildWeb, ["playwright", "test", "-c", "e2e"]], needs: ["chromium"] },

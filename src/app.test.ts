@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from "bun:test";
-import { sql } from "kysely";
 import { pino } from "pino";
 import { BODY_BYTES, PUSH_BYTES } from "./middleware/bodySize";
+import { fillServerDisk } from "./testing/fullDisk";
 import { draft, findBy, groupOf, inviteCode, pullAll, save } from "./testing/records";
 import { startSignInDesk } from "./testing/signInDesk";
 import { startTestServer } from "./testing/testServer";
@@ -79,14 +79,14 @@ test("a full disk is a 507 that keeps nothing of the push, and pulls go on", asy
     table: "finds",
     record: findBy(ana.id, groupId, { note: "n".repeat(9000) }),
   }));
-  await sql`pragma max_page_count = 1`.execute(server.parts.db);
+  const makeRoom = await fillServerDisk(server.parts);
   expect(await ana.refused("POST", "/sync/push", { changes })).toMatchObject({
     status: 507,
     code: "disk_full",
   });
   expect((await pullAll(ana)).changes.finds).toEqual([]);
 
-  await sql`pragma max_page_count = 100000`.execute(server.parts.db);
+  await makeRoom();
   await ana.ok("POST", "/sync/push", { changes });
   const pulled = await ana.call("GET", "/sync/pull");
   expect(pulled.headers.get("content-encoding")).toBe("gzip");

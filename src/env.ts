@@ -12,7 +12,9 @@ const wholeNumber = (max: number) =>
 const addressWith = (...schemes: string[]) =>
   makeValidator<string>((input) => {
     const url = URL.parse(input.trim());
-    if (url?.host && schemes.includes(url.protocol.slice(0, -1))) return input.trim();
+    // A local socket has no host before the path.
+    const hasHost = url?.host || url?.searchParams.has("host");
+    if (url && hasHost && schemes.includes(url.protocol.slice(0, -1))) return input.trim();
     throw new EnvError(`must start with ${schemes.map((scheme) => `${scheme}://`).join(" or ")}`);
   });
 
@@ -72,6 +74,13 @@ export const SETTINGS = {
     desc: "Key that may list, read, write and delete in the bucket",
   }),
   S3_SECRET_ACCESS_KEY: trimmed({ default: undefined, desc: "Secret of that key" }),
+  DATABASE_URL: addressWith(
+    "postgres",
+    "postgresql",
+  )({
+    default: undefined,
+    desc: "PostgreSQL in place of SQLite, as postgres://user:password@host:5432/finds",
+  }),
   SMTP_URL: addressWith(
     "smtp",
     "smtps",

@@ -8,6 +8,7 @@ import { createIdTokenChecker, PROVIDER_KEY_URLS } from "./auth/providers";
 import type { IdTokenChecker, Provider } from "./auth/providers";
 import type { Session } from "./auth/sessions";
 import type { Identity } from "./db/accountTables";
+import type { Database } from "./db/database";
 import type { Settings } from "./env";
 import type { FileStore } from "./files/fileStore";
 import { fileStoreFor } from "./files/fileStoreFor";
@@ -16,7 +17,6 @@ import type { RateLimiter } from "./middleware/rateLimiter";
 import type { Socket } from "./realtime/connections";
 import { createLedger } from "./sync/ledger";
 import type { Ledger } from "./sync/ledger";
-import { inProcessSignals } from "./sync/signals";
 import type { Signals } from "./sync/signals";
 
 /** What a command, a test or the demo may supply in place of the default. */
@@ -26,8 +26,6 @@ export interface Replaceable {
   limiter: RateLimiter;
   courier: Courier;
   files: FileStore;
-  /** Resolves once every commit so far is on disk. */
-  flushed: () => Promise<void>;
   providerKeyUrls: Record<Provider, string>;
   /** The built web app. Without it only the API is served. */
   webFolder: string | null;
@@ -41,6 +39,8 @@ export interface Parts extends Omit<Replaceable, "providerKeyUrls"> {
   /** The origin for links in mail and invites, without a trailing slash. */
   publicUrl: string;
   db: Db;
+  /** Resolves once every commit so far is on disk. */
+  flushed: () => Promise<void>;
   signals: Signals;
   ledger: Ledger;
   checkIdToken: IdTokenChecker;
@@ -54,11 +54,17 @@ export interface AppEnv {
 }
 
 export function assembleParts(
-  given: Pick<Parts, "settings" | "publicUrl" | "db"> & Partial<Replaceable>,
+  given: Pick<Parts, "settings" | "publicUrl"> & { database: Database } & Partial<Replaceable>,
 ): Parts {
-  const { settings, publicUrl, db, now = Date.now, providerKeyUrls = PROVIDER_KEY_URLS } = given;
+  const {
+    settings,
+    publicUrl,
+    database,
+    now = Date.now,
+    providerKeyUrls = PROVIDER_KEY_URLS,
+  } = given;
   const log = given.log ?? pino({ level: settings.LOG_LEVEL, base: null });
-  const signals = inProcessSignals();
+  const { db, signals, flushed } = database;
   return {
     settings,
     publicUrl,
@@ -66,10 +72,10 @@ export function assembleParts(
     now,
     log,
     signals,
-    ledger: createLedger({ db, signals, now }),
+    ledger: createLedger(database, now),
     limiter: given.limiter ?? createRateLimiter(db, now),
     courier: given.courier ?? createCourier(settings, publicUrl, log),
-    flushed: given.flushed ?? (async () => {}),
+    flushed,
     files: given.files ?? fileStoreFor(settings),
     checkIdToken: createIdTokenChecker(settings, providerKeyUrls, now),
     webFolder: given.webFolder ?? null,

@@ -1,8 +1,9 @@
 import { LIMITS } from "@finds/core/records/limits";
 import { createApp } from "./app";
 import { startChores } from "./chores";
-import { databasePath, IN_MEMORY } from "./db/open";
+import { IN_MEMORY } from "./db/open";
 import { openServedDatabase } from "./db/servedDatabase";
+import { serveSqlite } from "./db/servedSqlite";
 import type { Settings } from "./env";
 import { startFileSweeper } from "./files/sweeper";
 import { assembleParts } from "./parts";
@@ -39,10 +40,9 @@ export async function startServer(
   if (replaced.demoIdentity && !(inMemory && LOOPBACK.includes(settings.HOST))) {
     throw new Error("The demo lets anyone sign in, so it runs only in memory and on loopback.");
   }
-  const path = inMemory ? IN_MEMORY : databasePath(settings.DATA_DIR);
-  const { db, flushed, close: closeDatabase } = await openServedDatabase(path);
+  const database = await (inMemory ? serveSqlite(IN_MEMORY) : openServedDatabase(settings));
   await using onFailure = new AsyncDisposableStack();
-  onFailure.defer(closeDatabase);
+  onFailure.defer(database.close);
 
   // The parts need the port, which may be picked here. Nothing is served before they exist.
   const server = Bun.serve<Socket["data"]>({
@@ -65,10 +65,9 @@ export async function startServer(
 
   const url = localUrl(settings.HOST, server.port);
   const parts = assembleParts({
-    flushed,
     ...replaced,
     settings,
-    db,
+    database,
     publicUrl: settings.PUBLIC_URL ?? url,
   });
   const app = createApp(parts);
@@ -82,7 +81,7 @@ export async function startServer(
     await Promise.all([server.stop(), sockets.closeAll()]);
     clearTimeout(deadline);
     await Promise.all([stopChores(), stopSweeper()]);
-    await closeDatabase();
+    await database.close();
   }
   let stopping: Promise<void> | undefined;
   return { url, parts, stop: () => (stopping ??= shutDown()) };

@@ -31,7 +31,7 @@ export async function createTable(
       (column) => (type.endsWith("?") ? column : column.notNull()),
     );
   }
-  await table.addPrimaryKeyConstraint(`${name}_key`, key as never[]).execute();
+  await table.addPrimaryKeyConstraint(`${name}_pkey`, key as never[]).execute();
   for (const index of indexes) {
     await db.schema
       .createIndex([name, ...index].join("_"))

@@ -1,12 +1,11 @@
 import { liveRecords } from "@finds/core/db/records";
 import { findFromRow } from "@finds/core/db/schema";
-import type { Db } from "@finds/core/db/schema";
 import { tombstoneOf } from "@finds/core/records/tables";
 import type { Version } from "@finds/core/records/types";
 import { accountTables } from "../db/accountTables";
 import type { Parts } from "../parts";
 import type { LedgerEntry } from "../sync/ledgerEntry";
-import { devicesOf, forgetDevices } from "./devices";
+import { devicesOf } from "./devices";
 
 const DELETED_ACCOUNT_NAME = "Deleted account";
 
@@ -37,7 +36,8 @@ async function leaveGroups(entry: LedgerEntry, userId: string, stamp: Stamp): Pr
   }
 }
 
-async function forgetSignIns(tx: Db, userId: string): Promise<string[]> {
+async function forgetSignIns(entry: LedgerEntry, userId: string): Promise<void> {
+  const { tx } = entry;
   const identities = await accountTables(tx)
     .deleteFrom("identities")
     .where("userId", "=", userId)
@@ -46,18 +46,13 @@ async function forgetSignIns(tx: Db, userId: string): Promise<string[]> {
   for (const { subject } of identities) {
     await accountTables(tx).deleteFrom("signInCodes").where("subject", "=", subject).execute();
   }
-  const deviceIds = (await devicesOf(tx, userId)).map(({ id }) => id);
-  await forgetDevices(tx, deviceIds);
-  return deviceIds;
+  await entry.signOut((await devicesOf(tx, userId)).map(({ id }) => id));
 }
 
 /** What the person added to other people's groups stays, without their name or whereabouts. */
-export async function deleteAccount(
-  { ledger, signals, now }: Parts,
-  userId: string,
-): Promise<void> {
+export async function deleteAccount({ ledger, now }: Parts, userId: string): Promise<void> {
   const stamp: Stamp = (record) => Math.max(now(), record.updatedAt + 1);
-  const deviceIds = await ledger.write(async (entry) => {
+  await ledger.write(async (entry) => {
     for (const user of await liveRecords(entry.tx, "users", "id", [userId])) {
       const nameless = { displayName: DELETED_ACCOUNT_NAME, avatarUrl: null };
       await entry.record({
@@ -67,7 +62,6 @@ export async function deleteAccount(
     }
     await leaveGroups(entry, userId, stamp);
     await eraseLocations(entry, userId, stamp);
-    return forgetSignIns(entry.tx, userId);
+    await forgetSignIns(entry, userId);
   });
-  signals.emit({ type: "signedOut", deviceIds });
 }

@@ -17,7 +17,7 @@ export function devicesOf(db: Db, userId: string): Promise<DeviceRow[]> {
     .execute();
 }
 
-/** Ends their tokens. Signal `signedOut` after the commit, to end their sockets too. */
+/** Ends their tokens. `LedgerEntry.signOut` ends their sockets too. */
 export async function forgetDevices(tx: Db, deviceIds: readonly string[]): Promise<void> {
   for (const ids of inChunks(deviceIds, ROWS_PER_STATEMENT)) {
     await accountTables(tx).deleteFrom("sessions").where("deviceId", "in", ids).execute();

@@ -3,7 +3,7 @@ import { cut } from "@finds/core/records/fields";
 import { LIMITS } from "@finds/core/records/limits";
 import { userFields } from "@finds/core/records/schemas";
 import type { User } from "@finds/core/records/types";
-import { DEVICES_PER_PERSON, devicesOf, forgetDevices } from "../accounts/devices";
+import { DEVICES_PER_PERSON, devicesOf } from "../accounts/devices";
 import { attachIdentities, newUserId, userWith } from "../accounts/identities";
 import { accountTables } from "../db/accountTables";
 import type { DeviceRow, Identity } from "../db/accountTables";
@@ -44,11 +44,8 @@ async function createUser(entry: LedgerEntry, request: SignInRequest, now: numbe
 }
 
 /** Signs a new device in, and makes the account if there is none. */
-export async function signIn(
-  { ledger, signals, now }: Parts,
-  request: SignInRequest,
-): Promise<SignedIn> {
-  const { reply, displaced } = await ledger.write(async (entry) => {
+export function signIn({ ledger, now }: Parts, request: SignInRequest): Promise<SignedIn> {
+  return ledger.write(async (entry) => {
     const { tx } = entry;
     const time = now();
     const known = await userWith(tx, request.identities);
@@ -59,7 +56,7 @@ export async function signIn(
     const displaced = (await devicesOf(tx, user.id))
       .slice(DEVICES_PER_PERSON - 1)
       .map(({ id }) => id);
-    await forgetDevices(tx, displaced);
+    await entry.signOut(displaced);
     const device: DeviceRow = {
       id: crypto.randomUUID(),
       userId: user.id,
@@ -73,11 +70,6 @@ export async function signIn(
       { userId: user.id, deviceId: device.id, generation: 0 },
       time,
     );
-    return {
-      reply: { ...tokens, user, device, isNewAccount: !known, serverTime: time },
-      displaced,
-    };
+    return { ...tokens, user, device, isNewAccount: !known, serverTime: time };
   });
-  signals.emit({ type: "signedOut", deviceIds: displaced });
-  return reply;
 }

@@ -1,5 +1,5 @@
-/** The last is SQLite's answer when there is no room for its log's index, on opening a database. */
-const FULL_DISK_CODES = ["ENOSPC", "EDQUOT", "SQLITE_FULL", "SQLITE_IOERR_SHMSIZE"];
+/** The first is PostgreSQL's. The last is SQLite's when, on opening, its log's index has no room. */
+const FULL_DISK_CODES = ["53100", "ENOSPC", "EDQUOT", "SQLITE_FULL", "SQLITE_IOERR_SHMSIZE"];
 const DAMAGE_CODES = ["SQLITE_CORRUPT", "SQLITE_NOTADB"];
 
 export function errorCode(error: unknown): string {

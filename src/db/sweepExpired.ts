@@ -1,4 +1,3 @@
-import { forgetDevices } from "../accounts/devices";
 import type { Parts } from "../parts";
 import { syncTables } from "../sync/tables";
 import { accountTables } from "./accountTables";
@@ -7,8 +6,9 @@ import { accountTables } from "./accountTables";
 const EXPIRED_INVITES_KEPT = 90 * 86_400_000;
 
 /** Only frees room: every reader checks expiry itself. */
-export async function sweepExpired({ db, signals, now }: Parts): Promise<void> {
-  const deviceIds = await db.transaction().execute(async (tx) => {
+export async function sweepExpired({ ledger, now }: Parts): Promise<void> {
+  await ledger.write(async (entry) => {
+    const { tx } = entry;
     const accounts = accountTables(tx);
     await accounts.deleteFrom("signInCodes").where("expiresAt", "<=", now()).execute();
     await accounts.deleteFrom("usedNonces").where("expiresAt", "<", now()).execute();
@@ -22,9 +22,6 @@ export async function sweepExpired({ db, signals, now }: Parts): Promise<void> {
       .select("id")
       .where("id", "not in", accounts.selectFrom("sessions").select("deviceId"))
       .execute();
-    const ids = lapsed.map(({ id }) => id);
-    await forgetDevices(tx, ids);
-    return ids;
+    await entry.signOut(lapsed.map(({ id }) => id));
   });
-  signals.emit({ type: "signedOut", deviceIds });
 }

@@ -3,20 +3,16 @@ import { liveRecord } from "@finds/core/db/records";
 import { createFind } from "@finds/core/device/actions/finds";
 import { countPending } from "@finds/core/device/outbox";
 import { search } from "@finds/core/search/search";
-import { sql } from "kysely";
 import { scratchFolder } from "../cli/testing/findsProcess";
 import { testGroup, titlesOn } from "../sync/testing/testGroup";
 import { syncAll } from "../sync/testing/testDevice";
 import type { TestDevice } from "../sync/testing/testDevice";
 import { groupOf } from "../testing/records";
+import { fillServerDisk, fillSqlite } from "../testing/fullDisk";
 import { startTestServer } from "../testing/testServer";
 import type { FileStore } from "./fileStore";
 import { folderStore } from "./folderStore";
 import { announceFile, downloadText, formWith, storedBytes } from "./testing/uploads";
-
-/** SQLite raises a limit that is too low to the present size. */
-const FULL = sql`pragma max_page_count = 1`;
-const ROOMY = sql`pragma max_page_count = 1000000`;
 
 const saveLarge = ({ store }: TestDevice, groupId: string): Promise<unknown> =>
   createFind(store, { groupId, fields: { type: "link", title: "Large", note: "旅".repeat(9999) } });
@@ -26,14 +22,14 @@ test("a full device refuses a save whole, and takes it once there is room", asyn
   const { ana, groupId } = group;
   const found = async (): Promise<number> =>
     (await search(ana.store.db, ana.store.userId, { text: "large" })).total;
-  await FULL.execute(ana.store.db);
+  const makeRoom = await fillSqlite(ana.store.db);
   await expect(saveLarge(ana, groupId)).rejects.toThrow("This device is out of space");
   expect([await titlesOn(ana), await countPending(ana.store.db), await found()]).toEqual([
     [],
     0,
     0,
   ]);
-  await ROOMY.execute(ana.store.db);
+  await makeRoom();
   await saveLarge(ana, groupId);
   expect(await found()).toBe(1);
 });
@@ -44,12 +40,13 @@ test.each([
 ])("a full %s says so, and the find arrives later", async (which, message) => {
   await using group = await testGroup();
   const { ana, ben, server } = group;
-  const db = which === "server" ? server.parts.db : ben.store.db;
   await saveLarge(ana, group.groupId);
-  await FULL.execute(db);
+  const makeRoom = await (which === "server"
+    ? fillServerDisk(server.parts)
+    : fillSqlite(ben.store.db));
   await expect(syncAll(ana, ben)).rejects.toThrow(message);
   expect(await titlesOn(ben)).toEqual([]);
-  await ROOMY.execute(db);
+  await makeRoom();
   await syncAll(ana, ben);
   expect(await titlesOn(ben)).toEqual(["Large"]);
 });

@@ -3,6 +3,7 @@ import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 import { isFullDisk } from "../cli/failure";
+import { DatabaseDown } from "../db/database";
 import { RateLimited } from "./rate";
 
 /** Any other refusal is a 400. */
@@ -28,6 +29,9 @@ export function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof HTTPException && error.status === 400) {
     return new Refusal("invalid", error.message);
+  }
+  if (error instanceof DatabaseDown) {
+    return new Refusal("unavailable", "The server can't reach its database. Try again shortly.");
   }
   if (isFullDisk(error)) {
     return new Refusal(

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test } from "bun:test";
-import { sql } from "kysely";
 import { SESSION_LIFETIME } from "../auth/sessions";
 import { BODY_BYTES } from "../middleware/bodySize";
+import { fillServerDisk } from "../testing/fullDisk";
 import type { Person } from "../testing/caller";
 import { findBy, groupOf, messageBy, pullAll, removeMember, save } from "../testing/records";
 import { startSignInDesk } from "../testing/signInDesk";
@@ -77,14 +77,14 @@ test("the longest message fits, and a longer one is rejected by name", async () 
 });
 
 test("a fault on the server is an error, never a rejection that would drop the message", async () => {
-  await sql`pragma max_page_count = 1`.execute(server.parts.db);
+  const makeRoom = await fillServerDisk(server.parts);
   const message = messageBy(ana.id, groupId, "🚋".repeat(10_000));
   expect(await socket.ask(send(message))).toMatchObject({
     type: "error",
     id: message.id,
     error: { code: "disk_full" },
   });
-  await sql`pragma max_page_count = 100000`.execute(server.parts.db);
+  await makeRoom();
   expect(await socket.ask(send(message))).toMatchObject({ result: { status: "ok" } });
 });
 

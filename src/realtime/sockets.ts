@@ -8,6 +8,7 @@ import { RateLimited } from "../middleware/rate";
 import type { Rate } from "../middleware/rate";
 import type { Parts } from "../parts";
 import { pushChanges } from "../sync/push";
+import { missedSignals } from "./catchUp";
 import { Connections, POLICY_VIOLATION } from "./connections";
 import type { Socket } from "./connections";
 
@@ -43,14 +44,28 @@ function parseMessage(raw: string | Buffer): DeviceMessage {
 
 export function createSockets({ db, flushed, ledger, signals, limiter, log, now }: Parts): Sockets {
   const connections = new Connections();
-  const unsubscribe = signals.subscribe((signal) => connections.relay(signal));
+  const unsubscribe = signals.subscribe((signal) =>
+    signal.type === "missed" ? void catchUp() : connections.relay(signal),
+  );
   const isOpen = (socket: Socket): boolean => socket.readyState === WebSocket.OPEN;
+
+  async function catchUp(): Promise<void> {
+    const sockets = [...connections.all];
+    const sessions = sockets.flatMap(({ data }) => data.session ?? []);
+    await missedSignals(db, sessions).then(
+      (missed) => missed.forEach((signal) => connections.relay(signal)),
+      // A device that connects again is checked, and pulls.
+      () => sockets.forEach((socket) => socket.close(TRY_AGAIN_LATER, "Connect again.")),
+    );
+  }
 
   async function greet(socket: Socket, sessionToken: string): Promise<ServerMessage> {
     if (socket.data.session) throw new Refusal("invalid", "This socket has said hello already.");
     const session = await sessionFor(db, sessionToken, now());
     clearTimeout(socket.data.helloTimer);
     if (isOpen(socket)) connections.identify(socket, session);
+    // A sign-out that was signalled during the first check found no socket to close.
+    await sessionFor(db, sessionToken, now());
     return { type: "ready" };
   }
 
@@ -76,7 +91,8 @@ export function createSockets({ db, flushed, ledger, signals, limiter, log, now 
       JSON.stringify({ type: "error", id, error: { code, message } } satisfies ServerMessage),
     );
     if (code === "unauthorized") socket.close(SESSION_ENDED, message);
-    else if (refusal instanceof RateLimited) socket.close(TRY_AGAIN_LATER, message);
+    else if (refusal instanceof RateLimited || code === "unavailable")
+      socket.close(TRY_AGAIN_LATER, message);
     else if (!session) socket.close(POLICY_VIOLATION, "The first message must be hello.");
   }
 

@@ -4,14 +4,14 @@ import { Refusal } from "@finds/core/refusal";
 import { Hono } from "hono";
 import { z } from "zod";
 import { deleteAccount } from "../accounts/deleteAccount";
-import { devicesOf, forgetDevices } from "../accounts/devices";
+import { devicesOf } from "../accounts/devices";
 import { identitiesOf } from "../accounts/identities";
 import { PROVIDERS } from "../auth/providers";
 import { validate } from "../middleware/validate";
 import type { AppEnv, Parts } from "../parts";
 
 export function accountRoutes(parts: Parts): Hono<AppEnv> {
-  const { db, signals } = parts;
+  const { db, ledger } = parts;
   return new Hono<AppEnv>()
     .get("/account", async (c) => {
       const identities = await identitiesOf(db, c.var.userId);
@@ -37,13 +37,12 @@ export function accountRoutes(parts: Parts): Hono<AppEnv> {
     })
     .delete("/devices/:id", validate("param", z.object({ id })), async (c) => {
       const deviceId = c.req.valid("param").id;
-      await db.transaction().execute(async (tx) => {
-        if (!(await devicesOf(tx, c.var.userId)).some((device) => device.id === deviceId)) {
+      await ledger.write(async (entry) => {
+        if (!(await devicesOf(entry.tx, c.var.userId)).some((device) => device.id === deviceId)) {
           throw new Refusal("not_found", "That device isn't signed in to your account.");
         }
-        await forgetDevices(tx, [deviceId]);
+        await entry.signOut([deviceId]);
       });
-      signals.emit({ type: "signedOut", deviceIds: [deviceId] });
       return c.body(null, 204);
     });
 }

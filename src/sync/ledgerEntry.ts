@@ -5,6 +5,7 @@ import { fieldOf, groupIdOf, TABLE_NAMES, TABLES, tombstoneOf } from "@finds/cor
 import type { Change, Collection, TableName, Tombstone } from "@finds/core/records/types";
 import { roleOf } from "@finds/core/rules/permissions";
 import { ownerMembership } from "@finds/core/rules/settle";
+import { forgetDevices } from "../accounts/devices";
 import type { Signal } from "./signals";
 import { personalStream, StreamWriter } from "./streamWriter";
 import { syncTables } from "./tables";
@@ -29,6 +30,7 @@ export class LedgerEntry {
   private readonly streams: StreamWriter;
   /** By group: whether all its members are to be told, and who besides them. */
   private readonly news = new Map<string | null, { members: boolean; others: Set<string> }>();
+  private readonly signedOut: string[] = [];
   private hasAbandonedFiles = false;
 
   constructor(tx: Db) {
@@ -59,11 +61,18 @@ export class LedgerEntry {
     return stored;
   }
 
+  /** Ends these devices' tokens, and their sockets once committed. */
+  async signOut(deviceIds: readonly string[]): Promise<void> {
+    await forgetDevices(this.tx, deviceIds);
+    for (const id of deviceIds) this.signedOut.push(id);
+  }
+
   /** Completes the index and the streams, and returns what to signal after the commit. */
   async close(): Promise<Signal[]> {
     await this.writer.flush();
     await this.streams.flush();
     const signals: Signal[] = this.hasAbandonedFiles ? [{ type: "filesAbandoned" }] : [];
+    if (this.signedOut.length > 0) signals.push({ type: "signedOut", deviceIds: this.signedOut });
     for (const [groupId, { members, others }] of this.news) {
       const current = members && groupId ? await this.memberIds(groupId) : [];
       signals.push({ type: "changed", groupId, userIds: [...new Set([...current, ...others])] });

@@ -19,6 +19,20 @@ const TURN = { characters: 500_000, milliseconds: 1000, pauseMs: 5 };
 
 const recordAddress = z.object({ table: z.enum(TABLE_NAMES), record: z.object({ id }) });
 
+/** A delete may name another group than its record's, so it doesn't count. */
+const changesWithinGroups = z.array(
+  z.object({
+    table: z.enum(TABLE_NAMES).exclude(["users", "groups", "memberships"]),
+    record: z.object({ id, groupId: id, deleted: z.literal(false).nullish() }),
+  }),
+);
+
+/** What the changes write, if that is known before any of them is applied. */
+function keysOf(changes: readonly unknown[]): string[] | undefined {
+  const { data } = changesWithinGroups.safeParse(changes);
+  return data?.flatMap(({ record }) => [record.id, record.groupId]);
+}
+
 /** What a refused device goes back to: the server's version, if the person may see it. */
 async function visibleVersion(actor: Actor, input: unknown): Promise<Version | null> {
   const { data: address } = recordAddress.safeParse(input);
@@ -99,7 +113,9 @@ export async function pushChanges(
   while (results.length < changes.length) {
     if (results.length > 0) await pause(TURN.pauseMs);
     const rest = changes.slice(results.length);
-    results.push(...(await ledger.write((entry) => applySome(entry, userId, rest, ledger))));
+    const turn = (entry: LedgerEntry): Promise<PushResult[]> =>
+      applySome(entry, userId, rest, ledger);
+    results.push(...(await ledger.write(turn, keysOf(rest))));
   }
   return results;
 }

@@ -2,7 +2,9 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createApp } from "../app";
-import { IN_MEMORY, openDatabase } from "../db/open";
+import { IN_MEMORY } from "../db/open";
+import { openServedDatabase } from "../db/servedDatabase";
+import { serveSqlite } from "../db/servedSqlite";
 import { readSettings } from "../env";
 import type { Settings } from "../env";
 import { noRateLimits } from "../middleware/rateLimiter";
@@ -12,6 +14,7 @@ import { startServer } from "../serve";
 import type { ServerOptions } from "../serve";
 import { callers } from "./caller";
 import type { Callers } from "./caller";
+import { scratchPostgres, TEST_POSTGRES } from "./postgres";
 
 type Environment = Partial<Record<keyof Settings, string>>;
 
@@ -26,11 +29,22 @@ export interface TestApp extends TestServer {
   fetch(input: string | URL | Request, init?: RequestInit): Promise<Response>;
 }
 
-function scratchSettings(env: Environment = {}): { settings: Settings; cleanUp: () => void } {
+interface Scratch {
+  settings: Settings;
+  cleanUp: () => Promise<void>;
+}
+
+/** In the `postgres` suite, a server that would be in memory gets a database there instead. */
+async function scratch(env: Environment = {}, inMemory = true): Promise<Scratch> {
   const folder = mkdtempSync(join(tmpdir(), "finds-test-"));
+  const postgres = TEST_POSTGRES && inMemory && !env.DATABASE_URL ? await scratchPostgres() : null;
+  const usual = { PORT: "0", LOG_LEVEL: "error", DATA_DIR: folder, DATABASE_URL: postgres?.url };
   return {
-    settings: readSettings({ PORT: "0", LOG_LEVEL: "error", DATA_DIR: folder, ...env }),
-    cleanUp: () => rmSync(folder, { recursive: true, force: true }),
+    settings: readSettings({ ...usual, ...env }),
+    async cleanUp() {
+      rmSync(folder, { recursive: true, force: true });
+      await postgres?.[Symbol.asyncDispose]();
+    },
   };
 }
 
@@ -39,8 +53,8 @@ export async function startTestServer({
   env,
   ...options
 }: ServerOptions & { env?: Environment } = {}): Promise<TestServer> {
-  const { settings, cleanUp } = scratchSettings(env);
-  const server = await startServer(settings, { inMemory: true, ...options });
+  const { settings, cleanUp } = await scratch(env, options.inMemory ?? !options.demoIdentity);
+  const server = await startServer(settings, { inMemory: !settings.DATABASE_URL, ...options });
   const stop = (): Promise<void> => server.stop().finally(cleanUp);
   return {
     ...callers(server.parts, (path, init) => fetch(server.url + path, init)),
@@ -56,12 +70,20 @@ export async function createTestApp({
   env,
   ...replaced
 }: Partial<Replaceable> & { env?: Environment } = {}): Promise<TestApp> {
-  const { settings, cleanUp } = scratchSettings(env);
+  const { settings, cleanUp } = await scratch(env);
   const url = "http://finds.test";
-  const db = await openDatabase(IN_MEMORY);
-  const parts = assembleParts({ limiter: noRateLimits, ...replaced, settings, db, publicUrl: url });
+  const database = await (settings.DATABASE_URL
+    ? openServedDatabase(settings)
+    : serveSqlite(IN_MEMORY));
+  const parts = assembleParts({
+    limiter: noRateLimits,
+    ...replaced,
+    settings,
+    database,
+    publicUrl: url,
+  });
   const app = createApp(parts);
-  const stop = (): Promise<void> => db.destroy().finally(cleanUp);
+  const stop = (): Promise<void> => database.close().finally(cleanUp);
   return {
     ...callers(parts, (path, init) => app.request(url + path, init, {})),
     fetch: async (input, init) => app.request(input, init, {}),

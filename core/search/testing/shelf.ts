@@ -18,6 +18,8 @@ const DEFAULTS: Partial<Record<TableName, object>> = {
 
 /** A real database to put records in without sync's rules, as Ana in her one group. */
 export class Shelf {
+  /** Replaced to run the same tests on another kind of database. */
+  static emptyDatabase: () => Promise<Db> = memoryDatabase;
   readonly db: Db;
   private readonly dice = new Dice(0);
   readonly ana = this.newId();
@@ -29,7 +31,7 @@ export class Shelf {
   }
 
   static async open(db?: Db): Promise<Shelf> {
-    const shelf = new Shelf(db ?? (await memoryDatabase()));
+    const shelf = new Shelf(db ?? (await Shelf.emptyDatabase()));
     await shelf.put("memberships", {});
     return shelf;
   }

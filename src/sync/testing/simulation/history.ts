@@ -126,7 +126,7 @@ export async function play(world: World, steps: readonly Step[]): Promise<void> 
     else if (step.event === "restart") await device.restart();
     else if (step.event === "release") await device.release?.();
     else if (step.event === "echo") await world.echoes.shift()?.();
-    else if (step.event === "backup") world.takeBackup();
+    else if (step.event === "backup") await world.takeBackup();
     else await world.restoreBackup();
   }
 }

@@ -1,15 +1,12 @@
-import { Database } from "bun:sqlite";
 import { sessionFrom } from "@finds/core/api/client";
 import type { Fetch } from "@finds/core/api/http";
 import type { PushReply, PushResult } from "@finds/core/api/shapes";
-import { migrate } from "@finds/core/db/migrate";
-import type { Db, SharedTables } from "@finds/core/db/schema";
-import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
+import type { Db } from "@finds/core/db/schema";
 import { createGroup } from "@finds/core/device/actions/groups";
 import type { Change, Group } from "@finds/core/records/types";
 import { manualClock } from "@finds/core/testing/manualClock";
 import { createApp } from "../../../app";
-import { serverMigrations } from "../../../db/open";
+import type { Database } from "../../../db/database";
 import { readSettings } from "../../../env";
 import { noRateLimits } from "../../../middleware/rateLimiter";
 import { assembleParts } from "../../../parts";
@@ -19,6 +16,8 @@ import type { Person } from "../../../testing/caller";
 import { renewEpoch } from "../../epoch";
 import { joinGroup, openTestDevice, withoutTimers } from "../testDevice";
 import type { TestDevice } from "../testDevice";
+import { restorableDatabase } from "./restorable";
+import type { Restorable } from "./restorable";
 
 export const PEOPLE = ["Ana", "Ben", "Cleo"];
 export const DEVICES = 2 * PEOPLE.length;
@@ -45,8 +44,8 @@ export class World {
   /** Requests that the network may deliver a second time. */
   readonly echoes: (() => Promise<Response>)[] = [];
   firstGroupId = "";
-  private sqlite = new Database(":memory:");
-  private backup!: Uint8Array;
+  private data!: Restorable;
+  private database!: Database;
   private parts!: Parts;
   private serve!: Fetch;
   private ids = 0;
@@ -56,6 +55,7 @@ export class World {
   }
 
   async start(sabotage: Sabotage = (serve) => serve): Promise<void> {
+    this.data = await restorableDatabase();
     await this.openServer();
     const fetch = this.witnessing(sabotage((url, init) => this.serve(url, init)));
     const server = { url: this.parts.publicUrl, fetch };
@@ -73,7 +73,7 @@ export class World {
     await joinGroup(ana, this.firstGroupId, ben);
     await joinGroup(ana, this.firstGroupId, cleo);
     for (const device of this.devices) await device.sync();
-    this.takeBackup();
+    await this.takeBackup();
   }
 
   /** Through sessions of their own, since a device may be waiting on a delayed refresh. */
@@ -90,20 +90,21 @@ export class World {
     await device.restart();
   }
 
-  takeBackup(): void {
-    this.backup = this.sqlite.serialize();
+  async takeBackup(): Promise<void> {
+    await this.data.backUp();
   }
 
   async restoreBackup(): Promise<void> {
-    await this.db.destroy();
-    this.sqlite = Database.deserialize(this.backup);
+    await this.database.close();
+    await this.data.restore();
     await this.openServer();
     await renewEpoch(this.db);
   }
 
   async stop(): Promise<void> {
     for (const { store } of this.devices) await store.close();
-    await this.db.destroy();
+    await this.database.close();
+    await this.data[Symbol.asyncDispose]();
   }
 
   private nameOf(userId: string): string {
@@ -121,10 +122,9 @@ export class World {
   }
 
   private async openServer(): Promise<void> {
-    const db = openSqlite<SharedTables>(synchronousConnection(this.sqlite));
-    await migrate(db, serverMigrations);
+    this.database = await this.data.open();
     this.parts = assembleParts({
-      db,
+      database: this.database,
       settings: readSettings({ LOG_LEVEL: "error" }),
       publicUrl: "http://finds.test",
       now: () => this.clock.now(),
