@@ -41,6 +41,10 @@ function nameOf(sql: string): string | undefined {
   return statementNames.get(sql);
 }
 
+/** PostgreSQL refuses NUL. Records store this in its place, so a look-up simply finds nothing. */
+const withoutNul = (value: unknown): unknown =>
+  typeof value === "string" ? value.replaceAll("\0", "\uFFFD") : value;
+
 class PooledConnection implements DatabaseConnection {
   private readonly client: PoolClient;
   private outage: DatabaseDown | undefined;
@@ -60,7 +64,11 @@ class PooledConnection implements DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const { rows } = await this.run({ text: sql, values: [...parameters], name: nameOf(sql) });
+    const { rows } = await this.run({
+      text: sql,
+      values: parameters.map(withoutNul),
+      name: nameOf(sql),
+    });
     return { rows };
   }
 
@@ -93,13 +101,16 @@ export function postgresDriver(url: string): Driver {
       return new PooledConnection(client);
     },
     releaseConnection: async (connection) => (connection as PooledConnection).release(),
-    beginTransaction: async (connection, settings) =>
-      void (await run(connection, beginning(settings))),
+    async beginTransaction(connection, settings) {
+      await run(connection, beginning(settings));
+    },
     async commitTransaction(connection) {
       const { command } = await run(connection, "commit");
       if (command !== "COMMIT") throw new Error("A statement failed, so nothing was committed");
     },
-    rollbackTransaction: async (connection) => void (await run(connection, "rollback")),
+    async rollbackTransaction(connection) {
+      await run(connection, "rollback");
+    },
     destroy: () => pool.end(),
   };
 }

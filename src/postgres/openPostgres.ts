@@ -1,7 +1,15 @@
 import { migrate } from "@finds/core/db/migrate";
 import type { Db, SharedTables } from "@finds/core/db/schema";
 import { setTextEngine } from "@finds/core/search/text/engines";
-import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, sql } from "kysely";
+import {
+  HandleEmptyInListsPlugin,
+  replaceWithNoncontingentExpression,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  sql,
+} from "kysely";
 import { serverMigrations } from "../db/open";
 import { postgresDriver } from "./driver";
 import { postgresText } from "./text";
@@ -22,6 +30,8 @@ export async function openPostgres(url: string): Promise<Db> {
       createIntrospector: (opened) => new PostgresIntrospector(opened),
       createQueryCompiler: () => new PostgresQueryCompiler(),
     },
+    // SQLite takes `in ()`, and PostgreSQL doesn't.
+    plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
   });
   setTextEngine(db, postgresText);
   try {

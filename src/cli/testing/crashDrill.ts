@@ -32,7 +32,7 @@ export interface DrillReport {
 
 const SEARCHES_PER_ROUND = 10;
 
-async function pullEverything(person: Person): Promise<Map<string, Version>> {
+export async function pullEverything(person: Person): Promise<Map<string, Version>> {
   const held = new Map<string, Version>();
   for (let since = "", hasMore = true; hasMore;) {
     const page = await person.ok<PullReply>("GET", `/sync/pull?since=${since}`);
@@ -42,7 +42,7 @@ async function pullEverything(person: Person): Promise<Map<string, Version>> {
   return held;
 }
 
-function checkWrites(traffic: Traffic, held: Map<string, Version>): void {
+export function checkWrites(traffic: Traffic, held: Map<string, Version>): void {
   const landed = ({ id, updatedAt }: Pick<Version, "id" | "updatedAt">): boolean =>
     (held.get(id)?.updatedAt ?? -1) >= updatedAt;
   const touched = new Set(traffic.unanswered.flat().map(({ id }) => id));
