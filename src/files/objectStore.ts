@@ -12,6 +12,9 @@ export interface Patience {
 
 const PATIENCE: Patience = { answerMs: 4000, stallMs: 20_000 };
 
+/** Bun states no Content-Length for a stream, so what is this small is sent in one piece. */
+const ONE_PIECE_BYTES = 2 ** 20;
+
 const keyOf = (id: string): string => `files/${id}`;
 
 /**
@@ -60,8 +63,14 @@ export function objectStore(settings: BucketSettings, patience = PATIENCE): File
     async open(id) {
       const size = await sizeOf(id);
       if (size === null) return null;
-      const key = keyOf(id);
-      return { size, read: (range) => getStream(bucket, { key, range }, patience.stallMs) };
+      return {
+        size,
+        async read(range) {
+          const stream = await getStream(bucket, { key: keyOf(id), range }, patience.stallMs);
+          const length = range ? range.end - range.start : size;
+          return length <= ONE_PIECE_BYTES ? new Response(stream).blob() : stream;
+        },
+      };
     },
     remove,
     dropLeftovers: async () => {},

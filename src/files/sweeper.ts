@@ -11,7 +11,9 @@ interface SweeperParts {
   log: Logger;
 }
 
-const FILES_PER_STEP = 200;
+/** An object store takes a connection for each. */
+const FILES_PER_STEP = 32;
+const AGAIN_MS = 5 * 60_000;
 
 /** Returns whether more may be left. The bytes go before their note, so a crash forgets none. */
 async function removeSomeAbandoned({ db, files }: SweeperParts): Promise<boolean> {
@@ -27,7 +29,10 @@ async function removeSomeAbandoned({ db, files }: SweeperParts): Promise<boolean
   return true;
 }
 
-/** Removes the bytes of deleted files, now and after each delete. Returns its stop function. */
+/**
+ * Removes the bytes of deleted files: now, after each delete, and every few minutes for what an
+ * outage or a crashed process left. Returns its stop function.
+ */
 export function startFileSweeper(parts: SweeperParts): () => Promise<void> {
   let isStopped = false;
   let work = Promise.resolve();
@@ -38,13 +43,21 @@ export function startFileSweeper(parts: SweeperParts): () => Promise<void> {
     while (!isStopped && (await removeSomeAbandoned(parts)));
   }
 
-  then(() => parts.files.dropLeftovers());
-  then(sweep);
+  function tidy(): void {
+    then(() => parts.files.dropLeftovers());
+    then(sweep);
+  }
+
+  // Tells the operator at once about a wrong setting, and serves all the same.
+  then(() => parts.files.check().catch((error: Error) => parts.log.error(error.message)));
+  tidy();
+  const timer = setInterval(tidy, AGAIN_MS);
   const unsubscribe = parts.signals.subscribe((signal) => {
     if (signal.type === "filesAbandoned") then(sweep);
   });
   return () => {
     isStopped = true;
+    clearInterval(timer);
     unsubscribe();
     return work;
   };

@@ -19,6 +19,6 @@ export function fileRoutes(parts: Parts): Hono<AppEnv> {
       return c.json({ uploadedAt: await receiveUpload(parts, c.var.userId, form) });
     })
     .get("/files/:id", validate("param", z.object({ id })), async (c) =>
-      downloadReply(files, await fileToRead(db, c.var.userId, c.req.valid("param").id)),
+      downloadReply(files, await fileToRead(db, c.var.userId, c.req.valid("param").id), c.req.raw),
     );
 }
