@@ -28,6 +28,11 @@ const PROGRAMS = {
     names: ["meilisearch"],
     howToGet: "micromamba install -c conda-forge meilisearch",
   },
+  seaweedfs: {
+    setting: "SEAWEEDFS_PATH",
+    names: ["weed"],
+    howToGet: "micromamba install -c conda-forge seaweedfs",
+  },
 } satisfies Record<string, Program>;
 
 export type ProgramName = keyof typeof PROGRAMS;
