@@ -36,6 +36,11 @@ export function markFailure(store: DeviceStore, { id, attempts }: QueuedUpload):
   });
 }
 
+/** An outage of the server's storage is no failure of the upload, however long it lasts. */
+export function postponeUpload(store: DeviceStore, { id }: QueuedUpload): Promise<void> {
+  return update(store, id, { state: "pending", nextAttemptAt: store.now() + MINUTE });
+}
+
 /** It is sent again unless a pull confirms it, since a restore can fall in between. */
 export function markSent(store: DeviceStore, { id }: QueuedUpload): Promise<void> {
   return update(store, id, { state: "done", nextAttemptAt: store.now() + 4 * MINUTE });

@@ -1,6 +1,6 @@
 import { SignedOut } from "../api/client";
 import type { Api } from "../api/client";
-import { Unreachable } from "../api/http";
+import { ServerRefusal, Unreachable } from "../api/http";
 import type { Cancel } from "../clock";
 import type { DeviceStore } from "../device/store";
 import { jsonIn } from "../json";
@@ -14,6 +14,7 @@ import {
   markFailure,
   markSent,
   nextUpload,
+  postponeUpload,
   queueUpload,
   restartUpload,
 } from "./schedule";
@@ -108,7 +109,9 @@ export class UploadQueue {
       if (error instanceof SignedOut) this.stop();
       // Losing the network is no failure of the upload, and only a sync can tell.
       if (error instanceof Unreachable && !this.isStopped) await this.syncer.sync();
-      if (this.syncer.status.online && !this.isStopped) await markFailure(this.store, upload);
+      const mark =
+        error instanceof ServerRefusal && error.status === 503 ? postponeUpload : markFailure;
+      if (this.syncer.status.online && !this.isStopped) await mark(this.store, upload);
     } finally {
       this.active = null;
       this.progressChanged.emit();

@@ -129,6 +129,20 @@ test("a failure is tried again after 1, 4 and 16 minutes, and then only when ask
   expect(await states()).toEqual(["done"]);
 });
 
+test("an upload waits out a file store that is down, for however long", async () => {
+  const error = { code: "unavailable", message: "Down" };
+  onUpload(async () => Response.json({ error }, { status: 503 }));
+  await save();
+  for (let tries = 1; tries <= 6; tries++) {
+    await syncAndUpload();
+    expect([sent, await states()]).toEqual([tries, ["pending"]]);
+    if (tries === 6) onUpload(online);
+    group.clock.advance(MINUTE);
+  }
+  await syncAndUpload();
+  expect(await states()).toEqual(["done"]);
+});
+
 test.each<[string, Link]>([
   ["a lost network", offline],
   ["a captive portal", async () => new Response("<html>Log in</html>")],
