@@ -58,14 +58,17 @@ async function storeAndRecord(
 
   await using staged = await files.stage(announced, whileWanted());
   try {
-    return await ledger.write(async (entry) => {
-      const file = await fileAwaitingBytes(entry.tx, userId, id);
-      await staged.keep();
-      const uploadedAt = ledger.now();
-      // `updatedAt` stays, so that this can't beat an edit that the author has yet to send.
-      await entry.record({ table: "files", record: { ...file, uploadedAt } });
-      return uploadedAt;
-    });
+    return await ledger.write(
+      async (entry) => {
+        const file = await fileAwaitingBytes(entry.tx, userId, id);
+        await staged.keep();
+        const uploadedAt = ledger.now();
+        // `updatedAt` stays, so that this can't beat an edit that the author has yet to send.
+        await entry.record({ table: "files", record: { ...file, uploadedAt } });
+        return uploadedAt;
+      },
+      [announced.groupId, id],
+    );
   } catch (error) {
     // The sweeper may have come for a deleted file's bytes before they were there.
     if (error instanceof Refusal && error.code === "not_found") await files.remove(id);
