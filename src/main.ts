@@ -4,6 +4,7 @@ import { version } from "../package.json";
 import { backupCommand, restoreCommand } from "./cli/backupCommands";
 import { describeFailure } from "./cli/failure";
 import { helpText } from "./cli/help";
+import { moveCommand } from "./cli/moveCommand";
 import { serveUntilStopped } from "./cli/serveUntilStopped";
 import { readSettings } from "./env";
 
@@ -33,6 +34,9 @@ async function run(args: string[]): Promise<void> {
       return backupCommand(readSettings(), folderIn(rest));
     case "restore":
       return restoreCommand(readSettings(), folderIn(rest));
+    case "move":
+      parseArgs({ args: rest });
+      return moveCommand(readSettings());
     default:
       throw new Error(`There is no command "${command}". See "finds --help".`);
   }

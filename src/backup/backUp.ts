@@ -1,14 +1,24 @@
 import { Database } from "bun:sqlite";
 import { existsSync } from "node:fs";
-import { chmod, mkdir, readdir, rm } from "node:fs/promises";
+import { chmod, mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import type { SharedTables } from "@finds/core/db/schema";
 import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
+import { sql } from "kysely";
 import { version } from "../../package.json";
-import { databasePath } from "../db/open";
+import { databasePath, openDatabase } from "../db/open";
+import type { Settings } from "../env";
+import { streamOf } from "../files/fileStore";
+import type { FileStore } from "../files/fileStore";
+import { fileStoreFor } from "../files/fileStoreFor";
 import { flush } from "../files/flush";
 import { filesFolder } from "../files/folderStore";
-import { copyWithChecksum } from "./copy";
+import { buildSearchIndex } from "../move/buildSearchIndex";
+import { copyTables } from "../move/copyTables";
+import { assertNothingLeftBehind } from "../move/leftBehind";
+import type { Progress } from "../move/progress";
+import { holdsData } from "../move/target";
+import { openPostgres } from "../postgres/openPostgres";
 import { checksum, writeManifest } from "./manifest";
 import type { Manifest } from "./manifest";
 
@@ -19,16 +29,52 @@ export interface BackupReport {
 }
 
 /** One read transaction, so the copy is of one moment and the server isn't held up. */
-function snapshotDatabase(dataDir: string, folder: string): void {
+function snapshotSqlite(dataDir: string, folder: string): void {
+  if (!existsSync(databasePath(dataDir))) {
+    throw new Error(`DATA_DIR: There is no Finds data in ${resolve(dataDir)} to back up.`);
+  }
   using source = new Database(databasePath(dataDir), { readonly: true });
   source.run("pragma busy_timeout = 5000");
   source.run("vacuum into ?", [databasePath(folder)]);
 }
 
+/** A backup is a SQLite database either way, so it can be restored to either. */
+async function snapshotPostgres(url: string, folder: string, progress: Progress): Promise<void> {
+  await using source = await openPostgres(url);
+  if (!(await holdsData(source))) {
+    throw new Error("DATABASE_URL: There is no Finds data in this database to back up.");
+  }
+  await using copy = await openDatabase(databasePath(folder));
+  await copy.transaction().execute(async (tx) => {
+    const snapshot = source.transaction().setAccessMode("read only");
+    await snapshot.execute((steady) => copyTables(steady, tx, progress));
+    await buildSearchIndex(tx, progress);
+  });
+  // Like the copy of a SQLite database, it is one file, with no log beside it.
+  await sql`pragma journal_mode = delete`.execute(copy);
+}
+
+/** Returns the copy's checksum, or null if there is no such file. */
+async function saveFile(store: FileStore, id: string, path: string): Promise<string | null> {
+  const file = await store.open(id);
+  if (!file) return null;
+  try {
+    await writeFile(path, await streamOf(file), { mode: 0o600 });
+  } catch (error) {
+    if (await store.open(id)) throw error;
+    await rm(path, { force: true });
+    return null;
+  }
+  if (Bun.file(path).size !== file.size) throw new Error(`File ${id} was cut short. Try again.`);
+  await flush(path);
+  return checksum(path);
+}
+
 /** Bytes never change once uploaded, so copying them after the snapshot is safe. */
 async function copyFiles(
-  dataDir: string,
+  store: FileStore,
   folder: string,
+  progress: Progress,
 ): Promise<{ checksums: Manifest["files"]; missing: string[] }> {
   await mkdir(filesFolder(folder), { mode: 0o700 });
   await using db = openSqlite<SharedTables>(
@@ -42,11 +88,9 @@ async function copyFiles(
 
   const checksums: Manifest["files"] = {};
   const missing: string[] = [];
-  for (const { id } of uploaded) {
-    const sum = await copyWithChecksum(
-      join(filesFolder(dataDir), id),
-      join(filesFolder(folder), id),
-    );
+  for (const [done, { id }] of uploaded.entries()) {
+    const sum = await saveFile(store, id, join(filesFolder(folder), id));
+    progress("Files", done + 1, uploaded.length);
     if (sum) {
       checksums[id] = sum;
       continue;
@@ -64,10 +108,12 @@ async function emptyOut(folder: string): Promise<void> {
 }
 
 /** Copies the database and files into a new or empty folder. A server may be running. */
-export async function backUp(dataDir: string, folder: string): Promise<BackupReport> {
-  if (!existsSync(databasePath(dataDir))) {
-    throw new Error(`DATA_DIR: There is no Finds data in ${resolve(dataDir)} to back up.`);
-  }
+export async function backUp(
+  settings: Settings,
+  folder: string,
+  progress: Progress,
+): Promise<BackupReport> {
+  await assertNothingLeftBehind(settings);
   const isNew = !existsSync(folder);
   if (!isNew && (await readdir(folder)).length > 0) {
     throw new Error(`${folder} isn't empty. Name a new folder for each backup.`);
@@ -77,8 +123,9 @@ export async function backUp(dataDir: string, folder: string): Promise<BackupRep
   onFailure.defer(() => (isNew ? rm(folder, { recursive: true }) : emptyOut(folder)));
 
   const madeAt = new Date().toISOString();
-  snapshotDatabase(dataDir, folder);
-  const { checksums, missing } = await copyFiles(dataDir, folder);
+  if (settings.DATABASE_URL) await snapshotPostgres(settings.DATABASE_URL, folder, progress);
+  else snapshotSqlite(settings.DATA_DIR, folder);
+  const { checksums, missing } = await copyFiles(fileStoreFor(settings), folder, progress);
   await chmod(databasePath(folder), 0o600);
   await flush(databasePath(folder));
   const database = await checksum(databasePath(folder));

@@ -24,11 +24,12 @@ let groupId: string;
 const dataDir = (): string => join(folder.path, "data");
 const start = (): Promise<TestServer> =>
   startTestServer({ inMemory: false, env: { DATA_DIR: dataDir() } });
-const takeBackup = (): Promise<unknown> => backUp(dataDir(), join(folder.path, "backup"));
+const takeBackup = (): Promise<unknown> =>
+  backUp(server.parts.settings, join(folder.path, "backup"), () => {});
 
 async function restoreServer(): Promise<void> {
   await server.stop();
-  await restore(join(folder.path, "backup"), dataDir());
+  await restore(join(folder.path, "backup"), server.parts.settings, () => {});
   server = await start();
 }
 

@@ -1,10 +1,18 @@
 import { existsSync } from "node:fs";
 import { mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import { join, resolve } from "node:path";
+import type { Db } from "@finds/core/db/schema";
 import { lockDataFolder } from "../cli/dataLock";
 import { databasePath, openDatabase } from "../db/open";
+import type { Settings } from "../env";
+import { fileStoreFor } from "../files/fileStoreFor";
 import { flush } from "../files/flush";
 import { filesFolder } from "../files/folderStore";
+import { copyFiles } from "../move/copyFiles";
+import type { Progress } from "../move/progress";
+import { movedNote, noteMoved } from "../move/source";
+import { assertEmpty, assertUnserved, fillPostgres } from "../move/target";
+import { openPostgres } from "../postgres/openPostgres";
 import { renewEpoch } from "../sync/epoch";
 import { copyWithChecksum, folderStamp } from "./copy";
 import { readManifest } from "./manifest";
@@ -26,6 +34,7 @@ const LEAVING: Place[] = [
   (folder) => `${databasePath(folder)}-wal`,
   (folder) => `${databasePath(folder)}-shm`,
   filesFolder,
+  movedNote,
 ];
 const ARRIVING: Place[] = [filesFolder, databasePath];
 
@@ -74,13 +83,53 @@ async function swapIn(staging: string, dataDir: string): Promise<string | null> 
   return setAside;
 }
 
-/** Checks a full copy of the backup first, and then sets the present data aside for it. */
-export async function restore(backup: string, dataDir: string): Promise<RestoreReport> {
+async function intoSqlite(
+  staging: string,
+  settings: Settings,
+  progress: Progress,
+): Promise<string | null> {
+  if (settings.S3_BUCKET) {
+    await using staged = await openDatabase(databasePath(staging));
+    await copyFiles(staged, staging, fileStoreFor(settings), progress);
+    await rm(filesFolder(staging), { recursive: true });
+    await mkdir(filesFolder(staging), { mode: 0o700 });
+  }
+  return swapIn(staging, settings.DATA_DIR);
+}
+
+async function intoPostgres(
+  staging: string,
+  target: Db,
+  settings: Settings,
+  progress: Progress,
+): Promise<null> {
+  await using staged = await openDatabase(databasePath(staging));
+  await copyFiles(staged, staging, fileStoreFor(settings), progress);
+  await fillPostgres(staged, target, progress);
+  if (existsSync(databasePath(settings.DATA_DIR))) await noteMoved(settings.DATA_DIR);
+  return null;
+}
+
+/**
+ * Checks a full copy of the backup first. SQLite's present data is then set aside for it, while
+ * PostgreSQL must be empty.
+ */
+export async function restore(
+  backup: string,
+  settings: Settings,
+  progress: Progress,
+): Promise<RestoreReport> {
+  const { DATA_DIR: dataDir, DATABASE_URL } = settings;
   const manifest = await readManifest(backup);
   if (resolve(backup) === resolve(dataDir)) {
     throw new Error("DATA_DIR: This is the backup itself. Restore into another folder.");
   }
   using _lock = lockDataFolder(dataDir);
+  await using postgres = DATABASE_URL ? await openPostgres(DATABASE_URL) : null;
+  if (postgres) {
+    await assertUnserved(postgres);
+    await assertEmpty(postgres);
+  }
   const staging = stagingFolder(dataDir);
   const wasInterrupted = hasUnfinishedRestore(dataDir);
   const dropStaging = (): Promise<void> => rm(staging, { recursive: true, force: true });
@@ -88,7 +137,9 @@ export async function restore(backup: string, dataDir: string): Promise<RestoreR
   await mkdir(staging, { mode: 0o700 });
   try {
     await stage(backup, manifest, staging);
-    const setAside = await swapIn(staging, dataDir);
+    const setAside = await (postgres
+      ? intoPostgres(staging, postgres, settings, progress)
+      : intoSqlite(staging, settings, progress));
     await dropStaging();
     return { madeAt: manifest.madeAt, files: Object.keys(manifest.files).length, setAside };
   } catch (error) {

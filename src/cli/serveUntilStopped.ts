@@ -1,9 +1,10 @@
 import { existsSync } from "node:fs";
-import { join, resolve } from "node:path";
-import { hasUnfinishedRestore } from "../backup/restore";
+import { join } from "node:path";
 import type { Settings } from "../env";
+import { assertNothingLeftBehind } from "../move/leftBehind";
 import { startServer } from "../serve";
 import { lockDataFolder } from "./dataLock";
+import { describeDataPlaces } from "./dataPlaces";
 import { errorCode } from "./failure";
 
 function listenFailure(error: unknown, { HOST, PORT }: Settings): unknown {
@@ -29,10 +30,8 @@ export async function serveUntilStopped(
     throw new Error('The web app isn\'t built. Use "npm start", or add --api-only.');
   }
   const stopping = stopRequested();
-  using _lock = lockDataFolder(settings.DATA_DIR);
-  if (hasUnfinishedRestore(settings.DATA_DIR)) {
-    throw new Error('DATA_DIR: A restore was interrupted. Run "finds restore" again.');
-  }
+  using _lock = lockDataFolder(settings.DATA_DIR, { shared: Boolean(settings.DATABASE_URL) });
+  await assertNothingLeftBehind(settings);
   const server = await startServer(settings, { webFolder }).catch((error: unknown) => {
     throw listenFailure(error, settings);
   });
@@ -40,7 +39,7 @@ export async function serveUntilStopped(
   const { publicUrl } = server.parts;
   const alias = publicUrl === server.url ? "" : `, for ${publicUrl}`;
   console.log(`Finds is running at ${server.url}${alias}${webFolder ? "" : " (API only)"}`);
-  console.log(`Data is kept in ${resolve(settings.DATA_DIR)}`);
+  console.log(describeDataPlaces(settings));
 
   await stopping;
   console.log("Finishing open requests…");
