@@ -35,7 +35,7 @@ const suites: Record<string, Suite> = {
     commands: [[...onPostgres, ...RERUN_ON_POSTGRES, "./e2e/postgres"]],
     needs: ["postgres"],
   },
-  objectStore: { commands: [[...bunTest, "./e2e/objectStore"]], needs: ["seaweedfs"] },
+  objectStore: { commands: [[...bunTest, "./e2e/objectStore"]], needs: ["seaweedfs", "postgres"] },
   phone: { commands: [["jest"]], cwd: "app" },
   bundles: { commands: [["bun", "run", "export:phones"]], cwd: "app" },
   web: { commands: [buildWeb, ["playwright", "test", "-c", "e2e"]], needs: ["chromium"] },
