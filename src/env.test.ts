@@ -37,3 +37,11 @@ test("one error names every bad setting, and repeats no password", () => {
   for (const name of Object.keys(bad)) expect(() => readSettings(bad)).toThrow(`${name}: `);
   expect(() => readSettings(bad)).not.toThrow("hunter2");
 });
+
+test("an object store needs all of its settings", () => {
+  const half = { S3_BUCKET: "finds", S3_SECRET_ACCESS_KEY: "hunter2" };
+  expect(() => readSettings(half)).toThrow(
+    /^S3_ENDPOINT: must be set, since S3_BUCKET is\nS3_ACCESS_KEY_ID: must be set, since S3_BUCKET is$/,
+  );
+  expect(() => readSettings({ S3_ENDPOINT: "http://127.0.0.1:1" })).toThrow("S3_BUCKET: must be");
+});

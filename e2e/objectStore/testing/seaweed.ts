@@ -17,6 +17,9 @@ export interface Seaweed extends AsyncDisposable {
   storedIds(): Promise<string[]>;
   /** Tests take turns with the bucket, since a young seaweedfs needs 15 seconds for a second. */
   empty(): Promise<void>;
+  /** Connections stay open, and nothing answers until `thaw`. */
+  freeze(): void;
+  thaw(): void;
   stop(): Promise<void>;
 }
 
@@ -89,6 +92,8 @@ export async function startSeaweed(): Promise<Seaweed> {
     async empty() {
       for (const key of await keys()) await client.delete(key);
     },
+    freeze: () => weed.kill("SIGSTOP"),
+    thaw: () => weed.kill("SIGCONT"),
     stop,
     [Symbol.asyncDispose]: stop,
   };
