@@ -26,6 +26,8 @@ export interface Replaceable {
   limiter: RateLimiter;
   courier: Courier;
   files: FileStore;
+  /** Resolves once every commit so far is on disk. */
+  flushed: () => Promise<void>;
   providerKeyUrls: Record<Provider, string>;
   /** The built web app. Without it only the API is served. */
   webFolder: string | null;
@@ -39,8 +41,6 @@ export interface Parts extends Omit<Replaceable, "providerKeyUrls"> {
   /** The origin for links in mail and invites, without a trailing slash. */
   publicUrl: string;
   db: Db;
-  /** Resolves once every commit so far is on disk. */
-  flushed: () => Promise<void>;
   signals: Signals;
   ledger: Ledger;
   checkIdToken: IdTokenChecker;
@@ -64,7 +64,7 @@ export function assembleParts(
     providerKeyUrls = PROVIDER_KEY_URLS,
   } = given;
   const log = given.log ?? pino({ level: settings.LOG_LEVEL, base: null });
-  const { db, signals, flushed } = database;
+  const { db, signals } = database;
   return {
     settings,
     publicUrl,
@@ -75,7 +75,7 @@ export function assembleParts(
     ledger: createLedger(database, now),
     limiter: given.limiter ?? createRateLimiter(db, now),
     courier: given.courier ?? createCourier(settings, publicUrl, log),
-    flushed,
+    flushed: given.flushed ?? database.flushed,
     files: given.files ?? fileStoreFor(settings),
     checkIdToken: createIdTokenChecker(settings, providerKeyUrls, now),
     webFolder: given.webFolder ?? null,

@@ -58,8 +58,10 @@ test("devices hear of what happened while their process wasn't listening", async
 
 test("a signal for more people than fit one notification reaches them all", async () => {
   await using server = await startTestServer();
+  const { DATABASE_URL } = server.parts.settings;
+  await using other = await startTestServer({ env: { DATABASE_URL } });
   const heard: string[] = [];
-  server.parts.signals.subscribe((signal) => {
+  other.parts.signals.subscribe((signal) => {
     if (signal.type === "signedOut") heard.push(...signal.deviceIds);
   });
   const deviceIds = Array.from({ length: 1000 }, () => crypto.randomUUID());

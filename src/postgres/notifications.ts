@@ -13,6 +13,14 @@ const IDS_PER_NOTIFICATION = 150;
 const HEARTBEAT_MS = 5000;
 const RETRY_MS = 500;
 
+export interface Notification {
+  /** Tells a process's own from the others'. */
+  sender: string;
+  signal: Signal;
+}
+
+type Hear = (notification: Notification) => void;
+
 function inParts(signal: Signal): Signal[] {
   if (signal.type === "changed") {
     const parts = inChunks(signal.userIds, IDS_PER_NOTIFICATION);
@@ -24,8 +32,10 @@ function inParts(signal: Signal): Signal[] {
 }
 
 /** PostgreSQL sends them when the transaction commits, even if this process is killed just then. */
-export async function notify(tx: Db, signals: readonly Signal[]): Promise<void> {
-  const payloads = signals.flatMap(inParts).map((part) => JSON.stringify(part));
+export async function notify(tx: Db, sender: string, signals: readonly Signal[]): Promise<void> {
+  const payloads = signals
+    .flatMap(inParts)
+    .map((signal) => JSON.stringify({ sender, signal } satisfies Notification));
   if (payloads.length === 0) return;
   await sql`
     select pg_notify(${sql.lit(CHANNEL)}, payload) from unnest(${payloads}::text[]) payload
@@ -37,11 +47,11 @@ interface Listening {
   lost: AbortSignal;
 }
 
-async function connect(url: string, hear: (signal: Signal) => void): Promise<Listening> {
+async function connect(url: string, hear: Hear): Promise<Listening> {
   const client = new Client({ ...clientConfig(url), query_timeout: HEARTBEAT_MS });
   const loss = new AbortController();
   client.on("error", () => loss.abort());
-  client.on("notification", ({ payload = "" }) => hear(JSON.parse(payload) as Signal));
+  client.on("notification", ({ payload = "" }) => hear(JSON.parse(payload) as Notification));
   try {
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
@@ -62,10 +72,11 @@ async function outlive({ client, lost }: Listening, stopped: AbortSignal): Promi
   }
 }
 
-/** Passes on every process's signals, and `missed` after each gap. Returns its stop function. */
+/** Passes on every process's notifications, and says so after each gap. Returns its stop function. */
 export async function listen(
   url: string,
-  hear: (signal: Signal) => void,
+  hear: Hear,
+  afterGap: () => void,
 ): Promise<() => Promise<void>> {
   const stopping = new AbortController();
   const { signal: stopped } = stopping;
@@ -74,8 +85,7 @@ export async function listen(
     while (await sleep(RETRY_MS, true, { signal: stopped }).catch(() => false)) {
       const next = await connect(url, hear).catch(() => null);
       if (!next) continue;
-      hear({ type: "missed" });
-      hear({ type: "filesAbandoned" });
+      afterGap();
       await outlive(next, stopped);
     }
   }
