@@ -20,6 +20,8 @@ const CHANGES_PER_PUSH = 500;
 /** Under 1 MB in any script, which is where common proxies stop a request. */
 const CHARACTERS_PER_PUSH = 300_000;
 export const MESSAGE_ATTEMPTS = 3;
+/** A rate limit, an outage or a full disk passes, and is no failure of the message. */
+const COME_BACK_LATER = [429, 503, 507];
 
 function newMessageIn(row: OutboxRow): Message | null {
   if (row.tableName !== "messages") return null;
@@ -67,8 +69,8 @@ function takeReply(
 
 async function pushBatch(store: DeviceStore, api: SyncCalls, batch: OutboxRow[]): Promise<void> {
   const reply = await api.push(batch.map(changeOf)).catch(async (error: unknown) => {
-    const wasConnected = error instanceof ServerRefusal && error.status !== 429;
-    if (wasConnected) await countFailedAttempt(store, batch);
+    const wasTried = error instanceof ServerRefusal && !COME_BACK_LATER.includes(error.status);
+    if (wasTried) await countFailedAttempt(store, batch);
     throw error;
   });
   await store.correctClock(reply.serverTime);

@@ -50,3 +50,21 @@ describe("a failed message doesn't stay pending for good", () => {
     expect(held).toHaveLength(fate === "kept" ? 1 : 0);
   });
 });
+
+test.each([
+  [429, "rate_limited"],
+  [503, "unavailable"],
+  [507, "disk_full"],
+])("a message outlasts any number of %d replies, and then goes by itself", async (status, code) => {
+  await using group = await testGroup();
+  const { ana, ben, groupId } = group;
+  await sendMessage(ben.store, { groupId, findId: null, text: "Hello" });
+  ben.link = async () => Response.json({ error: { code, message: "Not now" } }, { status });
+  for (let attempt = 0; attempt <= MESSAGE_ATTEMPTS; attempt++) {
+    expect(await ben.syncer.sync()).toBe(false);
+  }
+  ben.link = online;
+  await syncAll(ben, ana);
+
+  expect(await allRecords(ana.store.db, "messages")).toMatchObject([{ text: "Hello" }]);
+});
