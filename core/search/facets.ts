@@ -127,6 +127,7 @@ export async function facetsOf(
   library: Library,
   query: SearchQuery,
   matching: FindSet,
+  limit: number = SEARCH_LIMITS.facetValues,
 ): Promise<SearchResult["facets"]> {
   const facets: SearchResult["facets"] = {};
   for (const name of new Set(query.facets)) {
@@ -135,7 +136,7 @@ export async function facetsOf(
     const scope = library.scopeOf(without);
     const finds = query[field] ? await matchingFinds(scope, without) : matching;
     const counts = containing(name, await COUNTERS[name](scope, finds), query.facetText ?? "");
-    facets[name] = largestFirst(counts, SEARCH_LIMITS.facetValues);
+    facets[name] = largestFirst(counts, limit);
   }
   return facets;
 }

@@ -2,7 +2,6 @@ import { z } from "zod";
 import type { Db } from "../db/schema";
 import { inSteadyView } from "../db/steadyView";
 import { parseOrRefuse } from "../refusal";
-import { countByCollection } from "./collections";
 import { ColumnMemory } from "./columns/memory";
 import { parseCursor, printCursor } from "./cursor";
 import { facetsOf } from "./facets";
@@ -76,15 +75,13 @@ export async function search(db: Db, userId: string, query: SearchQuery): Promis
   return inLibrary(db, userId, (library) => answer(library, valid));
 }
 
-/** A group's whole `collectionIds` facet, which a search cuts to its largest values. */
-export function countFindsByCollection(
+/** The query's facets with every value, where a search gives only the largest. */
+export function wholeFacets(
   db: Db,
   userId: string,
-  groupId: string,
-): Promise<Record<string, number>> {
-  return inLibrary(db, userId, async (library) => {
-    const query = { groupIds: [groupId] };
-    const scope = library.scopeOf(query);
-    return Object.fromEntries(await countByCollection(scope, await matchingFinds(scope, query)));
-  });
+  query: SearchQuery,
+): Promise<SearchResult["facets"]> {
+  return inLibrary(db, userId, async (library) =>
+    facetsOf(library, query, await matchingFinds(library.scopeOf(query), query), Infinity),
+  );
 }

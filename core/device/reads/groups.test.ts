@@ -1,11 +1,15 @@
 import { beforeEach, expect, test } from "bun:test";
 import type { Group, Message } from "../../records/types";
 import { memoryConnection } from "../../testing/memoryDatabase";
+import { createFind } from "../actions/finds";
 import { createGroup, leaveGroup } from "../actions/groups";
 import { markChatRead, sendMessage } from "../actions/messages";
 import { openDeviceStore } from "../store";
 import type { DeviceStore } from "../store";
+import { readGroupOutlines } from "./collections";
 import { countUnread, listGroups, readGroup, summariseGroups } from "./groups";
+import { savedPlaces } from "./savedPlaces";
+import { readVocabulary } from "./vocabulary";
 
 const newId = (): string => crypto.randomUUID();
 const [ana, ben] = [newId(), newId()];
@@ -58,8 +62,28 @@ test("a group that was left is hidden before the server knows", async () => {
     await writer.put("groups", [group]);
     await writer.put("memberships", [{ ...membership, role: "member" }]);
   });
+  const fields = { type: "place", title: "Hives", lat: 1, lng: 2, brand: "Acme" } as const;
+  await createFind(store, { groupId: group.id, fields });
   expect(await listGroups(store)).toEqual([group, trip]);
+  expect(await savedPlaces(store)).toMatchObject([{ name: "Hives", groupName: "Bees" }]);
+
   await leaveGroup(store, group.id);
   expect(await listGroups(store)).toEqual([trip]);
   expect(await readGroup(store, group.id)).toBeNull();
+  expect(await readGroupOutlines(store)).toMatchObject([{ name: "Trip" }]);
+  expect(await savedPlaces(store)).toEqual([]);
+  expect(await readVocabulary(store)).toMatchObject({ groups: [{ name: "Trip" }], brands: [] });
+});
+
+test("typing knows every brand, tag and site, past the hundred that a facet lists", async () => {
+  const names = Array.from({ length: 120 }, (_, index) => `n${100 + index}`);
+  for (const name of names) {
+    const fields = { title: name, brand: name, tags: [name], url: `https://${name}.example` };
+    await createFind(store, { groupId: trip.id, fields: { type: "link", ...fields } });
+  }
+  expect(await readVocabulary(store)).toMatchObject({
+    brands: names,
+    tags: names,
+    domains: names.map((name) => `${name}.example`),
+  });
 });

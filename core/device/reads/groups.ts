@@ -1,6 +1,8 @@
+import type { SelectQueryBuilder } from "kysely";
 import { liveRecords, recordFromRow } from "../../db/records";
 import { groupBy } from "../../lists";
 import type { Group, Membership, User } from "../../records/types";
+import type { DeviceTables } from "../schema";
 import type { DeviceStore } from "../store";
 
 export type Member = Pick<Membership, "userId" | "role"> & Pick<User, "displayName" | "avatarUrl">;
@@ -25,7 +27,10 @@ const MOST_UNREAD = 100;
 const byName = new Intl.Collator(undefined, { numeric: true }).compare;
 
 /** A group that the person has left stays stored until the server knows, but is not theirs. */
-function ownGroups({ db, userId }: DeviceStore) {
+export function ownGroups({
+  db,
+  userId,
+}: DeviceStore): SelectQueryBuilder<DeviceTables, "groups", {}> {
   const own = db.selectFrom("memberships").select("groupId").where("userId", "=", userId);
   return db.selectFrom("groups").where("groups.id", "in", own);
 }

@@ -1,6 +1,7 @@
 import { placeKey } from "../../places/gazetteer";
 import type { Position } from "../../records/types";
 import type { DeviceStore } from "../store";
+import { ownGroups } from "./groups";
 
 export interface SavedPlace extends Position {
   name: string;
@@ -10,18 +11,16 @@ export interface SavedPlace extends Position {
 }
 
 /** The place finds, named places and event venues of the person's groups, newest first. */
-export async function savedPlaces({ db }: DeviceStore): Promise<SavedPlace[]> {
+export async function savedPlaces(store: DeviceStore): Promise<SavedPlace[]> {
   const columns = ["title", "placeName", "lat", "lng", "groups.name as groupName"] as const;
-  const finds = await db
-    .selectFrom("finds")
-    .innerJoin("groups", "groups.id", "finds.groupId")
+  const finds = await ownGroups(store)
+    .innerJoin("finds", "finds.groupId", "groups.id")
     .select(columns)
     .where("lat", "is not", null)
     .orderBy("foundAt", "desc")
     .execute();
-  const events = await db
-    .selectFrom("events")
-    .innerJoin("groups", "groups.id", "events.groupId")
+  const events = await ownGroups(store)
+    .innerJoin("events", "events.groupId", "groups.id")
     .select(columns)
     .where("lat", "is not", null)
     .execute();

@@ -1,24 +1,23 @@
 import type { Vocabulary } from "../../search/language/vocabulary";
 import type { FacetValue } from "../../search/result";
-import { search } from "../../search/search";
+import { wholeFacets } from "../../search/search";
 import type { DeviceStore } from "../store";
+import { readGroupOutlines } from "./collections";
 
 const valuesOf = (facet: FacetValue[] = []): string[] => facet.map(({ value }) => value);
 
-export async function readVocabulary({ db, userId }: DeviceStore): Promise<Vocabulary> {
-  const { facets } = await search(db, userId, {
-    limit: 1,
-    facets: ["tags", "domains", "currencies"],
+export async function readVocabulary(store: DeviceStore): Promise<Vocabulary> {
+  const { db, userId } = store;
+  const groups = await readGroupOutlines(store);
+  const facets = await wholeFacets(db, userId, {
+    facets: ["brands", "tags", "domains", "currencies"],
   });
-  // A facet stops at 100 values, and any brand should be recognised in plain words.
-  const brands = await db.selectFrom("finds").select("brand").distinct().execute();
-  const collections = await db.selectFrom("collections").selectAll().execute();
   return {
     myId: userId,
     members: await db.selectFrom("users").select(["id", "displayName as name"]).execute(),
-    groups: await db.selectFrom("groups").select(["id", "name"]).orderBy("name").execute(),
-    collections: collections.map((row) => ({ ...row, deleted: false })),
-    brands: brands.flatMap(({ brand }) => brand ?? []),
+    groups,
+    collections: groups.flatMap((group) => group.collections),
+    brands: valuesOf(facets.brands),
     tags: valuesOf(facets.tags),
     domains: valuesOf(facets.domains),
     currency: valuesOf(facets.currencies)[0] ?? null,
