@@ -1,6 +1,6 @@
 import type { Api } from "../api/client";
 import { ServerRefusal } from "../api/http";
-import { liveRecord } from "../db/records";
+import { liveRecord, liveRecords } from "../db/records";
 import { unreadLink } from "../metadata/linkMetadata";
 import type { LinkMetadata } from "../metadata/linkMetadata";
 import type { Find } from "../records/types";
@@ -57,6 +57,14 @@ function missingDetails(find: Find, url: string, page: Details): Details {
   };
 }
 
+const filledBy = ({ detailsJson }: LinkLookupRow): Details =>
+  JSON.parse(detailsJson ?? "{}") as Details;
+
+function isOver(lookup: LinkLookupRow, find: Find, now: number): boolean {
+  const isStale = lookup.detailsJson !== null && now - lookup.queuedAt > WATCH_MS;
+  return find.url !== lookup.url || isStale || lookup.fills >= MOST_FILLS;
+}
+
 /** An edit made before the fill arrived holds none of it; one made after it keeps some. */
 function wasUndone(find: Find, filled: Details): boolean {
   const { currency: _currency, ...telling } = filled;
@@ -73,11 +81,9 @@ async function fill(
   const lookup = await lookups.where("url", "=", url).executeTakeFirst();
   if (!lookup) return;
   const find = await liveRecord(draft.tx, "finds", findId);
-  const isStale = page === null && draft.now - lookup.queuedAt > WATCH_MS;
-  if (find?.url !== url || isStale || lookup.fills >= MOST_FILLS)
-    return forgetLookup(draft, findId);
+  if (!find || isOver(lookup, find, draft.now)) return forgetLookup(draft, findId);
 
-  const known = page ?? (JSON.parse(lookup.detailsJson ?? "{}") as Details);
+  const known = page ?? filledBy(lookup);
   if (page === null && !wasUndone(find, known)) return;
   const details = missingDetails(find, url, known);
   if (Object.keys(details).length === 0) return forgetLookup(draft, findId);
@@ -100,16 +106,18 @@ async function lookUp(api: Api, { url }: LinkLookupRow): Promise<Details> {
 
 /** Fills in links that were saved without their page's details. Run it after each sync. */
 export async function fillLinkDetails(store: DeviceStore, api: Api): Promise<void> {
-  const lookups = await store.db
-    .selectFrom("linkLookups")
-    .leftJoin("finds", "finds.id", "linkLookups.findId")
-    .selectAll("linkLookups")
-    .select("finds.url as currentUrl")
-    .execute();
+  const lookups = await store.db.selectFrom("linkLookups").selectAll().execute();
+  const ids = lookups.map(({ findId }) => findId);
+  const live = await liveRecords(store.db, "finds", "id", ids);
+  const finds = new Map(live.map((find) => [find.id, find]));
   const pages = new Map<string, Details>();
   for (const lookup of lookups) {
-    const { findId, url, currentUrl, detailsJson } = lookup;
-    const isNew = detailsJson === null && currentUrl === url;
+    const { findId, url, detailsJson } = lookup;
+    const find = finds.get(findId);
+    const isOpen = find !== undefined && !isOver(lookup, find, store.now());
+    // A fill is watched for weeks, which mustn't cost a transaction at every sync.
+    if (isOpen && !wasUndone(find, filledBy(lookup))) continue;
+    const isNew = isOpen && detailsJson === null;
     const page = isNew ? (pages.get(url) ?? (await lookUp(api, lookup))) : null;
     if (page) pages.set(url, page);
     await store.write((draft) => fill(draft, findId, url, page));

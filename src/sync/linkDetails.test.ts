@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test } from "bun:test";
+import { afterEach, beforeEach, expect, spyOn, test } from "bun:test";
 import { editFind } from "@finds/core/device/actions/finds";
 import { fillLinkDetails } from "@finds/core/device/linkDetails";
 import { blankFindForm, newFindSchema } from "@finds/core/finds/form";
@@ -44,6 +44,19 @@ test("a link saved offline fills in on reconnect, also when its title was cut", 
   await expect(fillLinkDetails(group.ben.store, group.ben.api)).rejects.toThrow("Can't reach");
   await group.ben.restart();
   expect(await reconnect()).toMatchObject(LAMP);
+});
+
+test("a filled link costs later syncs no write, until its watch ends", async () => {
+  const { ben, clock } = group;
+  await saveLink();
+  await reconnect();
+  const write = spyOn(ben.store, "write");
+  await fillLinkDetails(ben.store, ben.api);
+  expect(write).not.toHaveBeenCalled();
+
+  clock.advance(31 * 86_400_000);
+  await fillLinkDetails(ben.store, ben.api);
+  expect(await ben.store.db.selectFrom("linkLookups").selectAll().execute()).toEqual([]);
 });
 
 test("what the person typed stays", async () => {
