@@ -1,5 +1,5 @@
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
-import type { DatabaseConnection, Driver } from "kysely";
+import type { DatabaseConnection, DialectAdapter, Driver } from "kysely";
 
 export type SqlValue = string | number | bigint | Uint8Array | null;
 
@@ -56,11 +56,22 @@ export function synchronousConnection(database: SynchronousSqlite): SqliteConnec
   };
 }
 
-function sqliteDriver(sqlite: SqliteConnection): Driver {
+/** By adapter, which a database and its transactions share. */
+const writeCounts = new WeakMap<DialectAdapter, () => number>();
+
+/** Grows whenever the data may have changed. Unknown for a database that others write to. */
+export function writesSoFar<Tables>(db: Kysely<Tables>): number | undefined {
+  return writeCounts.get(db.getExecutor().adapter)?.();
+}
+
+export const onlyReads = (sql: string): boolean => /^\s*select\b/.test(sql);
+
+function sqliteDriver(sqlite: SqliteConnection, onWrite: () => void): Driver {
   const connection: DatabaseConnection = {
-    executeQuery: async ({ sql, parameters }) => ({
-      rows: (await sqlite.query(sql, parameters as SqlValue[])) as never[],
-    }),
+    async executeQuery({ sql, parameters }) {
+      if (!onlyReads(sql)) onWrite();
+      return { rows: (await sqlite.query(sql, parameters as SqlValue[])) as never[] };
+    },
     streamQuery() {
       throw new Error("This driver doesn't stream rows");
     },
@@ -86,11 +97,17 @@ function sqliteDriver(sqlite: SqliteConnection): Driver {
 }
 
 /** Kysely lends the one connection to one query or transaction at a time. */
-export function openSqlite<Tables>(sqlite: SqliteConnection): Kysely<Tables> {
+export function openSqlite<Tables>(
+  sqlite: SqliteConnection,
+  { isOnlyWriter = false } = {},
+): Kysely<Tables> {
+  const adapter = new SqliteAdapter();
+  let writes = 0;
+  if (isOnlyWriter) writeCounts.set(adapter, () => writes);
   return new Kysely<Tables>({
     dialect: {
-      createAdapter: () => new SqliteAdapter(),
-      createDriver: () => sqliteDriver(sqlite),
+      createAdapter: () => adapter,
+      createDriver: () => sqliteDriver(sqlite, () => writes++),
       createIntrospector: (db) => new SqliteIntrospector(db),
       createQueryCompiler: () => new SqliteQueryCompiler(),
     },

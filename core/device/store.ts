@@ -57,7 +57,7 @@ function explainFullDisk(error: unknown): never {
 
 export async function openDeviceStore(parts: DeviceParts): Promise<DeviceStore> {
   const { connection, userId, clock, newId } = parts;
-  const db = openSqlite<DeviceTables>(connection);
+  const db = openSqlite<DeviceTables>(connection, { isOnlyWriter: true });
   for (const pragma of PRAGMAS) await sql.raw(`pragma ${pragma}`).execute(db);
   await migrate(db, deviceMigrations);
   const commits = createListeners<Commit>();

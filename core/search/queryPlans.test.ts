@@ -46,7 +46,7 @@ describe.each([
   async function watchedShelf(): Promise<{ shelf: Shelf; plans: string[][] }> {
     const connection = await connect();
     const plans: string[][] = [];
-    const db = openSqlite<SharedTables>({
+    const watched: SqliteConnection = {
       close: () => connection.close(),
       async query(sql, values) {
         if (/^\s*(select|insert|delete)/.test(sql)) {
@@ -55,7 +55,8 @@ describe.each([
         }
         return connection.query(sql, values);
       },
-    });
+    };
+    const db = openSqlite<SharedTables>(watched, { isOnlyWriter: true });
     await migrate(db, sharedMigrations);
     const shelf = await Shelf.open(db);
     plans.length = 0;
@@ -92,15 +93,15 @@ describe.each([
     }
   });
 
-  test("a repeated list takes one statement, and a text search two", async () => {
+  test("until the next write, a repeated list takes no statement and a text search one", async () => {
     const { shelf, plans } = await watchedShelf();
     await shelf.putFinds([{ title: "Sofa" }, { title: "Lamp" }]);
     const query = { collectionIds: ["unsorted"], facets: [...FACETS] };
     await shelf.search(query);
     plans.length = 0;
     await shelf.search(query);
-    expect(plans.splice(0)).toHaveLength(1);
+    expect(plans.splice(0)).toHaveLength(0);
     await shelf.search({ ...query, text: "sofa" });
-    expect(plans).toHaveLength(2);
+    expect(plans).toHaveLength(1);
   });
 });

@@ -3,7 +3,7 @@ import { tombstoneOf } from "../records/tables";
 import type { Change, TableName } from "../records/types";
 import { BLOCK_SIZE } from "./columns/findSet";
 import { tidySearchIndex } from "./indexer";
-import { wholeFacets } from "./search";
+import { search, wholeFacets } from "./search";
 import { allPages } from "./testing/allPages";
 import { bruteForce } from "./testing/bruteForce";
 import { Dice } from "./testing/dice";
@@ -107,4 +107,18 @@ test("a group's collections are all counted, past the hundred that a facet lists
   expect(await wholeFacets(shelf.db, shelf.ana, { facets: ["collectionIds"] })).toEqual({
     collectionIds: values.sort().map((value) => ({ value, count: 1 })),
   });
+});
+
+test("what one search knew of a person's groups serves no one else, and no later moment", async () => {
+  const shelf = await Shelf.open();
+  const ben = shelf.newId();
+  const seenByBen = async (): Promise<number> => (await search(shelf.db, ben, {})).total;
+  await shelf.putFinds([{ title: "Sofa" }]);
+  expect(await shelf.titles({})).toEqual(["Sofa"]);
+  expect(await seenByBen()).toBe(0);
+
+  await shelf.put("memberships", { userId: ben });
+  expect(await seenByBen()).toBe(1);
+  await shelf.db.deleteFrom("memberships").where("userId", "=", ben).execute();
+  expect(await seenByBen()).toBe(0);
 });

@@ -10,7 +10,7 @@ export function memoryConnection(): SqliteConnection {
 
 /** A real SQLite with the tables that the device and the server share. */
 export async function memoryDatabase(): Promise<Db> {
-  const db = openSqlite<SharedTables>(memoryConnection());
+  const db = openSqlite<SharedTables>(memoryConnection(), { isOnlyWriter: true });
   await migrate(db, sharedMigrations);
   return db;
 }

@@ -4,7 +4,7 @@ import { dirname, join } from "node:path";
 import { migrate, sharedMigrations } from "@finds/core/db/migrate";
 import type { Migrations } from "@finds/core/db/migrate";
 import type { Db, SharedTables } from "@finds/core/db/schema";
-import { openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
+import { onlyReads, openSqlite, synchronousConnection } from "@finds/core/db/sqlite";
 import type { SqliteConnection } from "@finds/core/db/sqlite";
 import { sql } from "kysely";
 import { createSyncTables } from "./migrations/001-sync";
@@ -47,7 +47,7 @@ function connect(path: string, onCommit: CommitListener | undefined): SqliteConn
     close: () => connection.close(),
     query(text, parameters) {
       const rows = connection.query(text, parameters);
-      if (!database.inTransaction) onCommit(changes.get()?.count ?? 0);
+      if (!onlyReads(text) && !database.inTransaction) onCommit(changes.get()?.count ?? 0);
       return rows;
     },
   };
@@ -56,7 +56,8 @@ function connect(path: string, onCommit: CommitListener | undefined): SqliteConn
 /** Creates the database if it is missing, and brings it up to date. */
 export async function openDatabase(path: string, onCommit?: CommitListener): Promise<Db> {
   if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  const db = openSqlite<SharedTables>(connect(path, onCommit));
+  // The data folder's lock keeps other servers out.
+  const db = openSqlite<SharedTables>(connect(path, onCommit), { isOnlyWriter: true });
   try {
     for (const pragma of PRAGMAS) await sql.raw(`pragma ${pragma}`).execute(db);
     await migrate(db, serverMigrations);

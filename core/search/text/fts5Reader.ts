@@ -43,12 +43,18 @@ const spellingsStarting = precompiled(
   (db, { groups, starts, word }: Record<"groups" | "starts" | "word", string>) => ({
     compile: () =>
       sql<{ spellings: string | null }>`
-        select group_concat(spelling) as spellings
-        from json_each(${groups}) as searched cross join json_each(${starts}) as start
-        cross join searchWords
-        where groupNumber = searched.value
-          and spelling >= start.value and spelling <= start.value || ${LAST_CHARACTER}
-          and (length(spelling) - length(${word}) between -1 and 2 or instr(spelling, ${word}) = 1)
+        select coalesce((
+          select spelling from json_each(${groups}) as searched cross join searchWords
+          where groupNumber = searched.value
+            and spelling >= ${word} and spelling <= ${word} || ${LAST_CHARACTER}
+        ), (
+          select group_concat(spelling)
+          from json_each(${groups}) as searched cross join json_each(${starts}) as start
+          cross join searchWords
+          where groupNumber = searched.value
+            and spelling >= start.value and spelling <= start.value || ${LAST_CHARACTER}
+            and length(spelling) - length(${word}) between -1 and 2
+        )) as spellings
       `.compile(db),
   }),
 );

@@ -27,7 +27,7 @@ export interface TextReader {
   ): Promise<TextMatches[]>;
   /** For each of `words`, how many finds of these groups hold it whole. */
   findCounts(db: Db, groups: readonly number[], words: readonly string[]): Promise<number[]>;
-  /** Those that begin with one of `starts`, and with `word` too or are about its length. */
+  /** At least one that begins with `word`. Failing that, all of about its length under `starts`. */
   spellings(db: Db, groups: readonly number[], starts: string[], word: string): Promise<string[]>;
 }
 

@@ -20,7 +20,7 @@ function restorableSqlite(): Restorable {
   let copy: Uint8Array;
   return {
     async open() {
-      const db = openSqlite<SharedTables>(synchronousConnection(sqlite));
+      const db = openSqlite<SharedTables>(synchronousConnection(sqlite), { isOnlyWriter: true });
       await migrate(db, serverMigrations);
       return inOneProcess(db);
     },
