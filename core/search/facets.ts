@@ -51,7 +51,8 @@ function byCount(a: FacetValue, b: FacetValue): number {
 
 export function largestFirst(counts: Counts, limit = Infinity): FacetValue[] {
   // Sorting bare numbers is cheap, and spares most values the slower sort.
-  const sizes = new Int32Array(counts.values()).sort();
+  // Hermes fills a typed array from an array, but not from an iterator.
+  const sizes = new Int32Array(Array.from(counts.values())).sort();
   const least = Math.max(1, sizes[sizes.length - limit] ?? 0);
   const values: FacetValue[] = [];
   counts.forEach((count, value) => count >= least && values.push({ value, count }));
