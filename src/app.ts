@@ -4,7 +4,6 @@ import { apiRouteOf } from "./middleware/apiRoute";
 import { limitBodySize } from "./middleware/bodySize";
 import { limitByNetwork, limitByPerson } from "./middleware/callRates";
 import { clientAddress } from "./middleware/clientAddress";
-import { compressLargeReplies } from "./middleware/compression";
 import { allowExtensions } from "./middleware/crossOrigin";
 import { replyWithError } from "./middleware/errors";
 import { flushBeforeReply } from "./middleware/flushBeforeReply";
@@ -53,7 +52,6 @@ export function createApp(parts: Parts): Hono<AppEnv> {
   for (const routes of OPEN_TO_VISITORS) app.route("/", routes(parts));
 
   app.use(requireSession(parts), limitByPerson(parts), limitBodySize());
-  app.use("/sync/*", compressLargeReplies());
   for (const routes of SIGNED_IN_ONLY) app.route("/", routes(parts));
   return app;
 }

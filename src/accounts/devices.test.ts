@@ -26,6 +26,19 @@ test("a person's own devices are listed with their last sync, the latest first",
   ]);
 });
 
+test("a device's last sync moves on once a minute", async () => {
+  await using server = await startSignInDesk();
+  const phone = await server.signIn("Ana");
+  const start = server.clock.now();
+  const noted = [];
+  for (const pause of [0, 59_000, 1000, 1000]) {
+    server.clock.advance(pause);
+    await pullAll(phone);
+    noted.push((await listed(phone))[0]?.lastSyncAt);
+  }
+  expect(noted).toEqual([start, start, start + 60_000, start + 60_000]);
+});
+
 test("signing a device out ends its tokens and its socket at once, and no other's", async () => {
   await using server = await startSignInDesk();
   const [phone, laptop] = [await server.signIn("Ana", "ios"), await server.signIn("Ana")];

@@ -1,9 +1,9 @@
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
-import type { Context, MiddlewareHandler } from "hono";
+import type { Context } from "hono";
 import { accepts } from "hono/accepts";
 
-const WORTHWHILE_BYTES = 4096;
+const WORTHWHILE_LENGTH = 4096;
 
 /** Runs off the main thread. */
 export const gzipped = promisify(gzip);
@@ -13,15 +13,9 @@ export function acceptsGzip(c: Context): boolean {
 }
 
 /** Hono's `compress` can't see a JSON reply's size, and would stream each idle pull through gzip. */
-export function compressLargeReplies(): MiddlewareHandler {
-  return async (c, next) => {
-    await next();
-    const reply = c.res;
-    const body = await reply.bytes();
-    const compress = body.length >= WORTHWHILE_BYTES && acceptsGzip(c);
-    if (compress) reply.headers.set("Content-Encoding", "gzip");
-    // Cleared first, or Hono would copy the new response and every header once more.
-    c.res = undefined;
-    c.res = new Response(compress ? await gzipped(body, { level: 3 }) : body, reply);
-  };
+export async function compressedJson(c: Context, value: unknown): Promise<Response> {
+  const json = JSON.stringify(value);
+  const headers = { "Content-Type": "application/json" };
+  if (json.length < WORTHWHILE_LENGTH || !acceptsGzip(c)) return c.body(json, 200, headers);
+  return c.body(await gzipped(json, { level: 3 }), 200, { ...headers, "Content-Encoding": "gzip" });
 }

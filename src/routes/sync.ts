@@ -3,7 +3,7 @@ import { LIMITS } from "@finds/core/records/limits";
 import { Hono } from "hono";
 import { z } from "zod";
 import { accountTables } from "../db/accountTables";
-import { precompiled } from "@finds/core/db/precompiled";
+import { compressedJson } from "../middleware/compression";
 import { validate } from "../middleware/validate";
 import type { AppEnv, Parts } from "../parts";
 import { pullChanges } from "../sync/pull";
@@ -21,20 +21,22 @@ const pushBody = z.object({
 
 const pullQuery = z.object({ since: z.string().max(16_000).optional() });
 
-const updateLastSync = precompiled(
-  (db, sync: { deviceId: string; at: number; staleBefore: number }) =>
-    accountTables(db)
-      .updateTable("devices")
-      .set({ lastSyncAt: sync.at })
-      .where("id", "=", sync.deviceId)
-      .where((eb) =>
-        eb.or([eb("lastSyncAt", "is", null), eb("lastSyncAt", "<", sync.staleBefore)]),
-      ),
-);
-
 export function syncRoutes({ db, ledger, limiter, log, now }: Parts): Hono<AppEnv> {
+  /** By device, oldest first. */
+  const notedAt = new Map<string, number>();
+
   async function noteSync(deviceId: string): Promise<void> {
-    await updateLastSync(db, { deviceId, at: now(), staleBefore: now() - NOTE_SYNC_EVERY_MS })
+    for (const [id, at] of notedAt) {
+      if (now() - at < NOTE_SYNC_EVERY_MS) break;
+      notedAt.delete(id);
+    }
+    if (notedAt.has(deviceId)) return;
+    notedAt.set(deviceId, now());
+    await accountTables(db)
+      .updateTable("devices")
+      .set({ lastSyncAt: now() })
+      .where("id", "=", deviceId)
+      .execute()
       // Pulling must go on when the disk is full.
       .catch((error: unknown) => log.warn({ err: error }, "last sync not noted"));
   }
@@ -43,7 +45,7 @@ export function syncRoutes({ db, ledger, limiter, log, now }: Parts): Hono<AppEn
     .post("/sync/push", validate("json", pushBody), async (c) => {
       limiter.take(SYNC_RATE, c.var.deviceId);
       const results = await pushChanges(ledger, c.var.userId, c.req.valid("json").changes);
-      return c.json({
+      return compressedJson(c, {
         results,
         epoch: await ledger.epoch(),
         serverTime: now(),
@@ -53,6 +55,6 @@ export function syncRoutes({ db, ledger, limiter, log, now }: Parts): Hono<AppEn
       limiter.take(SYNC_RATE, c.var.deviceId);
       const page = await pullChanges(ledger, c.var.userId, c.req.valid("query").since);
       await noteSync(c.var.deviceId);
-      return c.json(page);
+      return compressedJson(c, page);
     });
 }

@@ -21,24 +21,19 @@ interface Address {
   recordId: string;
 }
 
-interface Stream {
-  number: number;
-  head: number;
-  /** Sent first, so that a device never holds a group's finds without the group. */
-  introduction: Address[];
-}
-
-const membershipsOf = precompiled((db, { userId }: { userId: string }) =>
-  db.selectFrom("memberships").select(["id", "groupId"]).where("userId", "=", userId),
+const membershipsIn = precompiled((db, { userId, groupId }: Record<"userId" | "groupId", string>) =>
+  db
+    .selectFrom("memberships")
+    .select("id")
+    .where("userId", "=", userId)
+    .where("groupId", "=", groupId),
 );
 
-const streamRowsOf = precompiled(
-  (db, { userId, personal }: { userId: string; personal: string }) => {
-    const groupIds = db.selectFrom("memberships").select("groupId").where("userId", "=", userId);
-    const streams = syncTables(db).selectFrom("streams").selectAll();
-    return streams.where("key", "=", personal).unionAll(streams.where("key", "in", groupIds));
-  },
-);
+const streamsOf = precompiled((db, { userId, personal }: { userId: string; personal: string }) => {
+  const groupIds = db.selectFrom("memberships").select("groupId").where("userId", "=", userId);
+  const streams = syncTables(db).selectFrom("streams").selectAll();
+  return streams.where("key", "=", personal).unionAll(streams.where("key", "in", groupIds));
+});
 
 const entriesAfter = precompiled(
   (db, page: { userId: string; stream: number; seen: number; limit: number }) =>
@@ -59,20 +54,13 @@ const revocationsOf = precompiled((db, { userId }: { userId: string }) =>
     .where("userId", "=", userId),
 );
 
-async function streamsOf(tx: Db, userId: string): Promise<Stream[]> {
-  const memberships = await membershipsOf(tx, { userId });
-  const membershipIds = new Map(memberships.map(({ id, groupId }) => [groupId, id]));
-  const streams = await streamRowsOf(tx, { userId, personal: personalStream(userId) });
-  return streams.map(({ number, head, key }) => {
-    const membershipId = membershipIds.get(key);
-    const introduction: Address[] = membershipId
-      ? [
-          { tableName: "groups", recordId: key },
-          { tableName: "memberships", recordId: membershipId },
-        ]
-      : [];
-    return { number, head, introduction };
-  });
+/** Sent first, so that a device never holds a group's finds without the group. */
+async function introductionTo(tx: Db, userId: string, groupId: string): Promise<Address[]> {
+  const memberships = await membershipsIn(tx, { userId, groupId });
+  return memberships.flatMap(({ id }): Address[] => [
+    { tableName: "groups", recordId: groupId },
+    { tableName: "memberships", recordId: id },
+  ]);
 }
 
 interface Page {
@@ -83,7 +71,8 @@ interface Page {
 
 async function nextPage(tx: Db, userId: string, since: Positions): Promise<Page> {
   const page: Page = { addresses: [], positions: new Map(), remaining: 0 };
-  const streams = (await streamsOf(tx, userId)).map((stream) => {
+  const rows = await streamsOf(tx, { userId, personal: personalStream(userId) });
+  const streams = rows.map((stream) => {
     const seen = since.get(stream.number) ?? 0;
     // A position past the head means that the data was rolled back by hand.
     return { ...stream, seen: seen > stream.head ? 0 : seen };
@@ -93,12 +82,12 @@ async function nextPage(tx: Db, userId: string, since: Positions): Promise<Page>
 
   let [records, characters] = [0, 0];
   const isFull = (): boolean => records >= RECORDS_PER_PULL || characters >= CHARACTERS_PER_PULL;
-  for (const { number, head, seen, introduction } of streams) {
+  for (const { number, key, head, seen } of streams) {
     let reached = seen;
     if (seen < head && !isFull()) {
       const limit = RECORDS_PER_PULL - records;
       const entries = await entriesAfter(tx, { userId, stream: number, seen, limit });
-      if (seen === 0) page.addresses.push(...introduction);
+      if (seen === 0) page.addresses.push(...(await introductionTo(tx, userId, key)));
       for (const entry of entries) {
         if (isFull()) break;
         page.addresses.push(entry);
