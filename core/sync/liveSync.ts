@@ -25,7 +25,7 @@ export function startLiveSync(store: DeviceStore, api: Api, openSocket: OpenSock
   let cancelPoll: Cancel | undefined;
 
   const subscriptions = [
-    socket.news.subscribe(sync),
+    socket.news.subscribe(() => syncer.hearNews()),
     api.signedOut.subscribe(stop),
     store.subscribe(({ topics, hasQueued }) => {
       // A failed count shows as the problem of the next sync, which counts too.

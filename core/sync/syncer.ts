@@ -43,6 +43,7 @@ export class Syncer {
   private readonly channel: MessageChannel | undefined;
   private running: Promise<boolean> | null = null;
   private isWanted = false;
+  private hasNews = false;
   private isStopped = false;
   private failures = 0;
   private requests = new AbortController();
@@ -63,6 +64,12 @@ export class Syncer {
     if (this.isStopped) return Promise.resolve(false);
     this.isWanted = true;
     return (this.running ??= this.run());
+  }
+
+  /** Like `sync`, but a pull that hasn't begun will do: a device hears of its own push too. */
+  hearNews(): void {
+    if (this.running) this.hasNews = true;
+    else void this.sync();
   }
 
   async recountPending(): Promise<void> {
@@ -91,8 +98,8 @@ export class Syncer {
 
   private async run(): Promise<boolean> {
     let succeeded = false;
-    while (this.isWanted && !this.isStopped) {
-      this.isWanted = false;
+    while ((this.isWanted || this.hasNews) && !this.isStopped) {
+      this.isWanted = this.hasNews = false;
       this.cancelRetry?.();
       succeeded = await this.catchUp().then(
         () => true,
@@ -116,6 +123,7 @@ export class Syncer {
         if (!(error instanceof ServerRefusal)) throw error;
         refusedPush = error;
       });
+      this.hasNews = false;
       const { records, remaining, hasMore } = await pullPage(this.store, this.calls);
       await this.recountPending();
       pulled += records;

@@ -44,6 +44,27 @@ test("a change on one device reaches another by the socket's signal alone", asyn
   expect(await titlesOn(tablet)).toEqual(["First", "Second"]);
 });
 
+test.each([
+  ["/sync/push", "arrives", ["/sync/push", "/sync/pull"]],
+  ["/sync/push", "is lost", ["/sync/push", "/sync/push", "/sync/pull"]],
+  ["/sync/pull", "arrives", ["/sync/push", "/sync/pull", "/sync/pull"]],
+])("news heard before the reply to %s %s is pulled, and once", async (during, fate, expected) => {
+  await using server = await startTestServer();
+  const ana = await openTestDevice(server, await server.signIn("Ana"));
+  await createGroup(ana.store, "Trip");
+  const paths: string[] = [];
+  ana.link = async (url, deliver) => {
+    const { pathname } = new URL(url);
+    const isTheOne = pathname === during && !paths.includes(during);
+    paths.push(pathname);
+    const reply = await deliver();
+    if (isTheOne) ana.syncer.hearNews();
+    return isTheOne && fate === "is lost" ? offline(url, deliver) : reply;
+  };
+  await ana.sync();
+  expect(paths).toEqual([...expected]);
+});
+
 test("queued messages go over the socket in order, once, though an acknowledgement is lost", async () => {
   await using server = await startTestServer();
   const ana = await openTestDevice(server, await server.signIn("Ana"), { clock: systemClock });
