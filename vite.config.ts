@@ -13,6 +13,20 @@ const platforms = "^(react|expo|@expo|@react-native|bun$|bun:|node:)";
 const platformGlobals = ["Bun", "process", "Buffer", "window", "document", "navigator"];
 const injectedGlobals = ["fetch", "WebSocket", "localStorage", "crypto"];
 
+/** Every test runs on an engine that has these, so only a phone would fail. */
+const missingOnHermes = [
+  { property: "toSorted" },
+  { property: "toArray" },
+  { property: "getOrInsert" },
+  { property: "getOrInsertComputed" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "RegExp", property: "escape" },
+  { object: "Uint8Array", property: "fromBase64" },
+  { object: "Iterator" },
+].map((missing) => ({ ...missing, message: "Hermes, which runs the phone app, lacks it." }));
+
 export default defineConfig({
   fmt: { ignorePatterns: generated },
   lint: {
@@ -50,6 +64,11 @@ export default defineConfig({
           ),
           "no-restricted-globals": ["error", ...platformGlobals, ...injectedGlobals],
         },
+      },
+      {
+        files: ["core/**", "app/**"],
+        excludeFiles: tests,
+        rules: { "no-restricted-properties": ["error", ...missingOnHermes] },
       },
       // Bun's `expect(…).rejects` is typed as synchronous although it must be awaited.
       { files: tests, rules: { "typescript/await-thenable": "off" } },
