@@ -7,7 +7,7 @@ import {
   reorderCollections,
 } from "@finds/core/device/actions/collections";
 import { collectionFields } from "@finds/core/records/schemas";
-import { useState } from "react";
+import { memo, useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ActionSheet } from "@/components/ui/ActionSheet";
@@ -29,7 +29,7 @@ interface CollectionMenuProps {
 
 type Step = "menu" | "add" | "rename" | "move" | "delete";
 
-export function CollectionMenu(props: CollectionMenuProps): ReactNode {
+export const CollectionMenu = memo(function CollectionMenu(props: CollectionMenuProps): ReactNode {
   const [step, setStep] = useState<Step | null>(null);
   return (
     <>
@@ -42,7 +42,7 @@ export function CollectionMenu(props: CollectionMenuProps): ReactNode {
       {step && <MenuSheet {...props} step={step} onStep={setStep} />}
     </>
   );
-}
+});
 
 interface MenuSheetProps extends CollectionMenuProps {
   step: Step;

@@ -2,6 +2,7 @@ import { countUnread } from "@finds/core/device/reads/groups";
 import { space } from "@finds/core/look/tokens";
 import type { Group } from "@finds/core/records/types";
 import { router } from "expo-router";
+import { useMemo } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChatSegment } from "@/components/chat/ChatSegment";
@@ -35,6 +36,8 @@ export function GroupScreen({ group, segment }: { group: Group; segment?: string
     (store) => countUnread(store, groupId),
   );
   const shown = SEGMENTS.find(({ value }) => value === segment) ?? SEGMENTS[0];
+  // The same element, so that a new unread or member count doesn't draw its rows again.
+  const content = useMemo(() => <shown.Content groupId={groupId} />, [shown, groupId]);
 
   return (
     <Screen
@@ -71,7 +74,7 @@ export function GroupScreen({ group, segment }: { group: Group; segment?: string
           onChange={(chosen) => router.setParams({ segment: chosen })}
         />
       </View>
-      <shown.Content groupId={groupId} />
+      {content}
       {shown.holdsFinds && (
         <FloatingButton
           label="Add"
