@@ -17,19 +17,22 @@ function overhanging(): string[] {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
-/** A browser has no large-text setting for sizes in pixels, so this scales the style rules. */
+/** A browser has no large-text setting for sizes in pixels, so this scales each size in use. */
 function largeTextRules(): string {
-  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
-  return rules
+  const rules = [...document.styleSheets]
+    .flatMap((sheet) => [...sheet.cssRules])
     .filter((rule) => rule instanceof CSSStyleRule)
-    .flatMap(({ selectorText, style }) =>
-      ["font-size", "line-height"]
-        .filter((size) => style.length === 1 && style.getPropertyValue(size).endsWith("px"))
-        .map(
-          (size) => `${selectorText}{${size}:calc(${style.getPropertyValue(size)}*1.6)!important}`,
-        ),
-    )
-    .join("");
+    .filter(({ style }) => style.length === 1);
+  const styled = [...rules, ...document.querySelectorAll<HTMLElement>("[style]")];
+  const scaled = styled.flatMap((holder) =>
+    ["font-size", "line-height"].flatMap((size) => {
+      const value = holder.style.getPropertyValue(size);
+      const selector =
+        "selectorText" in holder ? holder.selectorText : `[style*="${size}: ${value}"]`;
+      return value.endsWith("px") ? `${selector}{${size}:calc(${value}*1.6)!important}` : [];
+    }),
+  );
+  return [...new Set(scaled)].join("");
 }
 
 /** With `SCREENSHOTS=<folder>`, the tour also leaves pictures to look through. */
