@@ -184,7 +184,9 @@ export class LedgerEntry {
 
   private async deleteGroup(tombstone: Tombstone): Promise<void> {
     const { id } = tombstone;
-    for (const userId of await this.memberIds(id)) await this.revoke(id, userId, FOR_GOOD);
+    // A group that a restore lost has no members, but its owner's other devices may hold it.
+    const holders = new Set([String(fieldOf(tombstone, "ownerId")), ...(await this.memberIds(id))]);
+    for (const userId of holders) await this.revoke(id, userId, FOR_GOOD);
     await syncTables(this.tx)
       .updateTable("revocations")
       .set({ revokedAt: FOR_GOOD })

@@ -63,6 +63,18 @@ test("a comment that a restore lost doesn't outlive its find on another device",
   ]);
 });
 
+test("a deleted group that a restore lost leaves its owner's other device too", async () => {
+  await ends(expectConsistent)([
+    { device: 0, event: "restore" },
+    { device: 0, sync: "clean", afterRequests: 0 },
+    { device: 2, act: "createGroup", numbers: [0, 0, 0, 0] },
+    { device: 2, sync: "clean", afterRequests: 0 },
+    { device: 5, sync: "clean", afterRequests: 0 },
+    { device: 2, act: "deleteGroup", numbers: [53, 0, 0, 0] },
+    { device: 0, event: "restore" },
+  ]);
+});
+
 const rewritingPulls =
   (rewrite: (page: PullReply) => void): Sabotage =>
   (serve) =>
