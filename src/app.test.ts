@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from "bun:test";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { pino } from "pino";
 import { BODY_BYTES, PUSH_BYTES } from "./middleware/bodySize";
 import { fillServerDisk } from "./testing/fullDisk";
@@ -140,6 +141,8 @@ test("each request is one log line, without tokens, codes, searches or positions
   });
   const owner = await desk.signIn("Ana");
   const invite = await inviteCode(owner, await groupOf(owner));
+  // A line is written a turn after its reply.
+  await nextTurn();
   lines.length = 0;
 
   await desk.enter({ email: "ben@example.org" });
@@ -150,6 +153,7 @@ test("each request is one log line, without tokens, codes, searches or positions
     foundNear: { lat: 38.7, lng: -9.1, radiusKm: 5 },
   });
   await owner.call("GET", "/meta?url=surprise");
+  await nextTurn();
   const line = (method: string, route: string, status: number, more: object = {}): object => ({
     level: 30,
     time: expect.any(Number),
