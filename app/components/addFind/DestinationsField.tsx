@@ -37,7 +37,7 @@ export function DestinationsField({
   const [namingIn, setNamingIn] = useState<string>();
   const { data: all } = useLocalQuery(
     ["groupOutlines"],
-    ["groups", "collections"],
+    ["groups", "memberships", "collections"],
     readGroupOutlines,
   );
   const groups = (all ?? []).filter(({ id }) => id === (onlyGroupId ?? id));

@@ -28,9 +28,14 @@ export function usePlaceMatches(typed: string | null): PlaceMatches {
     return () => clearTimeout(timer);
   }, [name]);
 
-  const saved = useLocalQuery(["savedPlaces"], ["finds", "events", "groups"], savedPlaces, {
-    enabled: typed !== null,
-  });
+  const saved = useLocalQuery(
+    ["savedPlaces"],
+    ["finds", "events", "groups", "memberships"],
+    savedPlaces,
+    {
+      enabled: typed !== null,
+    },
+  );
   const near = useQuery({
     queryKey: ["towns", "device", name],
     queryFn: () => townsOnDevice(name),

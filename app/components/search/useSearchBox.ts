@@ -37,7 +37,7 @@ export function useSearchBox(initial: SearchState): SearchBoxControls {
   const { store, api } = useDevice();
   const { data: vocabulary = NO_VOCABULARY } = useLocalQuery(
     ["searchVocabulary"],
-    ["users", "groups", "collections", "finds"],
+    ["users", "groups", "memberships", "collections", "finds"],
     readVocabulary,
     { enabled: useIsFocused() },
   );
