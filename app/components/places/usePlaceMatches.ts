@@ -11,6 +11,7 @@ import { townsOnDevice, townsOnServer } from "./lookUpPlace";
 
 const SERVER_PAUSE_MS = 250;
 const MOST_SAVED = 5;
+const TOPICS = ["finds", "events", "groups", "memberships"] as const;
 
 export interface PlaceMatches {
   saved: SavedPlace[];
@@ -28,14 +29,7 @@ export function usePlaceMatches(typed: string | null): PlaceMatches {
     return () => clearTimeout(timer);
   }, [name]);
 
-  const saved = useLocalQuery(
-    ["savedPlaces"],
-    ["finds", "events", "groups", "memberships"],
-    savedPlaces,
-    {
-      enabled: typed !== null,
-    },
-  );
+  const saved = useLocalQuery(["savedPlaces"], TOPICS, savedPlaces, { enabled: typed !== null });
   const near = useQuery({
     queryKey: ["towns", "device", name],
     queryFn: () => townsOnDevice(name),
