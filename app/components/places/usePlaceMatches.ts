@@ -3,7 +3,7 @@ import type { SavedPlace } from "@finds/core/device/reads/savedPlaces";
 import { placeKey } from "@finds/core/places/gazetteer";
 import type { Town } from "@finds/core/places/gazetteer";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useDevice } from "@/context/device";
 import { PERSISTED } from "@/device/queryCache";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
@@ -29,7 +29,8 @@ export function usePlaceMatches(typed: string | null): PlaceMatches {
     return () => clearTimeout(timer);
   }, [name]);
 
-  const saved = useLocalQuery(["savedPlaces"], TOPICS, savedPlaces, { enabled: typed !== null });
+  const all = useLocalQuery(["savedPlaces"], TOPICS, savedPlaces, { enabled: typed !== null }).data;
+  const saved = useMemo(() => matchSavedPlaces(all ?? [], name).slice(0, MOST_SAVED), [all, name]);
   const near = useQuery({
     queryKey: ["towns", "device", name],
     queryFn: () => townsOnDevice(name),
@@ -49,7 +50,7 @@ export function usePlaceMatches(typed: string | null): PlaceMatches {
   const isNew = (town: Town): boolean =>
     !shown.some(({ lat, lng }) => lat === town.lat && lng === town.lng);
   return {
-    saved: matchSavedPlaces(saved.data ?? [], name).slice(0, MOST_SAVED),
+    saved,
     towns: [...shown, ...(far.data ?? []).filter(isNew)],
     isLooking: near.isFetching || far.isFetching || name !== paused,
   };
