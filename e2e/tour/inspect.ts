@@ -17,6 +17,19 @@ function overhanging(): string[] {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** Names of date fields narrower than their date, which can't be scrolled as typed text can. */
+function squeezedDates(): (string | null)[] {
+  return [...document.querySelectorAll<HTMLElement>("input[type=date]")]
+    .filter((input) => {
+      const [width, { minWidth }] = [input.offsetWidth, input.style];
+      input.style.minWidth = "max-content";
+      const needed = input.offsetWidth;
+      input.style.minWidth = minWidth;
+      return width < needed;
+    })
+    .map((input) => input.ariaLabel);
+}
+
 /** A browser has no large-text setting for sizes in pixels, so this scales each size in use. */
 function largeTextRules(): string {
   const rules = [...document.styleSheets]
@@ -67,6 +80,7 @@ export function inspect(page: Page, name: string, sign: string | RegExp): Promis
     await page.emulateMedia({ colorScheme: "light" });
     const largeText = await page.addStyleTag({ content: await page.evaluate(largeTextRules) });
     await expect.poll(() => page.evaluate(overhanging)).toEqual([]);
+    await expect.poll(() => page.evaluate(squeezedDates)).toEqual([]);
     await photograph(page, name, "large");
     await largeText.evaluate((style: Element) => style.remove());
     await page.setViewportSize(usual);

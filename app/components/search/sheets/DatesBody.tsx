@@ -116,6 +116,6 @@ export function DatesBody({
 }
 
 const styles = StyleSheet.create({
-  range: { flexDirection: "row", gap: space.md },
-  day: { flex: 1 },
+  range: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  day: { flexGrow: 1 },
 });
